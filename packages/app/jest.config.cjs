@@ -1,0 +1,28 @@
+// Packages that publish ES modules alone, which Jest has to transform.
+const ESM_ONLY = '@shopify|@gorhom|nanoevents|nanoid|p-queue|p-timeout';
+
+const project = platform => {
+  const preset = `jest-expo/${platform}`;
+  const { transformIgnorePatterns } = require(`${preset}/jest-preset`);
+  return {
+    preset,
+    testMatch: [
+      '<rootDir>/test/phone/**/*.test.js',
+      '<rootDir>/test/screens/**/*.test.jsx'
+    ],
+    testPathIgnorePatterns: [`/test/phone/(?!${platform}/)(android|ios)/`],
+    fakeTimers: { enableGlobally: true },
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/phone/widgetSetup.js'
+    ],
+    transformIgnorePatterns: transformIgnorePatterns.map(pattern =>
+      pattern.replace('(?!(', `(?!(${ESM_ONLY}|`)
+    )
+  };
+};
+
+module.exports = {
+  testTimeout: 60000,
+  projects: ['android', 'ios'].map(project)
+};
