@@ -1,0 +1,66 @@
+import { checkField } from './checkField.js';
+
+const AUDIO_AND_LINK = ['txGain', 'rxGain', 'autoReconnect'];
+
+// The name is checked after these, as its default is made from them.
+const ACCOUNT_FIELDS = {
+  iax2: [
+    'host',
+    'port',
+    'username',
+    'password',
+    'nodeNumber',
+    'callerId',
+    'codec',
+    ...AUDIO_AND_LINK
+  ],
+  usrp: [
+    'host',
+    'port',
+    'usrpRxPort',
+    'usrpPeer',
+    'callerId',
+    'dmrId',
+    ...AUDIO_AND_LINK
+  ]
+};
+
+const UNTYPED_FIELDS = ['id', 'createdAt', 'sortOrder'];
+
+const isBlank = value => String(value ?? '').trim() === '';
+
+/** A name for an account that was given none. */
+export const defaultName = ({ protocol, nodeNumber, host }) =>
+  nodeNumber && protocol !== 'usrp'
+    ? `Node ${nodeNumber}`
+    : (host ?? '').slice(0, 32);
+
+/**
+ * Checks a whole account, password included. Gives `{ account }`, tidied and
+ * with its defaults, or the first `{ field, error }`.
+ */
+export const checkAccount = given => {
+  const { value: protocol, error } = checkField('protocol', given?.protocol);
+  if (error) return { field: 'protocol', error };
+
+  const account = { protocol };
+  const defaults = { usrpPeer: 'plain' };
+  for (const field of [...ACCOUNT_FIELDS[protocol], 'name']) {
+    const fallback = field === 'name' ? defaultName(account) : defaults[field];
+    const typed = isBlank(given[field]) ? fallback : given[field];
+    const result = checkField(field, typed, account);
+    if (result.error) return { field, error: result.error };
+    if (result.value !== '') account[field] = result.value;
+    Object.assign(defaults, result.also);
+  }
+  if (defaults.port && defaults.port !== account.port) {
+    return {
+      field: 'port',
+      error: `The host ends in :${defaults.port}, but the port is ${account.port}. Keep one of them.`
+    };
+  }
+  for (const field of UNTYPED_FIELDS) {
+    if (given[field] !== undefined) account[field] = given[field];
+  }
+  return { account };
+};
