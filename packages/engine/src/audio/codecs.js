@@ -1,3 +1,4 @@
+import { gsm } from './gsm/gsm.js';
 import { ulaw } from './ulaw.js';
 
 /**
@@ -10,4 +11,4 @@ import { ulaw } from './ulaw.js';
  * Make one encoder and one decoder per call, since they may carry state from
  * frame to frame. Both always return a new array.
  */
-export const CODECS = { ulaw };
+export const CODECS = { ulaw, gsm };
