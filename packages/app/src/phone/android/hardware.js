@@ -1,0 +1,52 @@
+import { AppState } from 'react-native';
+
+import { bestEffort, native } from '../support.js';
+
+// KeyEvent's codes for Back, the D-pad, and Enter, which some pads send for OK.
+const NAVIGATION_KEYS = [4, 19, 20, 21, 22, 23, 66];
+
+/** Keys and broadcasts. Every key that goes down is reported as going up. */
+export const createHardware = events => {
+  const sourceOfHeld = new Map();
+
+  const forwardKey = ({ source, key }) => {
+    if (key.down) sourceOfHeld.set(key.keyCode, source);
+    else sourceOfHeld.delete(key.keyCode);
+    events.emit('input', { kind: 'key', ...key });
+  };
+
+  const releaseWhere = isLost => {
+    for (const [keyCode, source] of sourceOfHeld) {
+      if (!isLost({ keyCode, source })) continue;
+      forwardKey({ source, key: { keyCode, down: false, repeat: false } });
+    }
+  };
+
+  const releaseFrom = lost => () =>
+    releaseWhere(({ source }) => source === lost);
+
+  native.addListener('key', forwardKey);
+  native.addListener('keyServiceStopped', releaseFrom('service'));
+  native.addListener('broadcast', intent =>
+    events.emit('input', { kind: 'intent', ...intent })
+  );
+
+  // A release goes to whichever window has the focus by then.
+  AppState.addEventListener('blur', releaseFrom('screen'));
+
+  return {
+    isKeyServiceOn: async () => native.isKeyServiceOn(),
+
+    listen({ pttKey = null, screenKeys = [], actions = [] }) {
+      const inverted = screenKeys === 'all';
+      const listed = inverted ? NAVIGATION_KEYS : screenKeys;
+      native.listenForKeys(pttKey, listed, inverted);
+      bestEffort(native.listenForBroadcasts(actions));
+
+      const isStillHeard = ({ keyCode, source }) =>
+        keyCode === pttKey ||
+        (source === 'screen' && listed.includes(keyCode) !== inverted);
+      releaseWhere(key => !isStillHeard(key));
+    }
+  };
+};
