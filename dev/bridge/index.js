@@ -1,0 +1,1 @@
+export { createStandInBridge } from './standInBridge.js';

@@ -1,0 +1,92 @@
+import { createDigitTones } from './digitTones.js';
+import { USRP_CLOSING, usrpVoice } from './packets.js';
+import { FRAME_MS, FRAME_SAMPLES, createPacer } from '../audio/index.js';
+
+// A node that gets under half a second of audio after a digit can freeze keyed.
+const TAIL_FRAMES = 600 / FRAME_MS;
+
+// A node unkeys after 60 ms without audio, so silence steps in before that.
+const SPEECH_OVERDUE_MS = 1.5 * FRAME_MS;
+
+const SILENCE = new Int16Array(FRAME_SAMPLES);
+
+/**
+ * The one source of voice packets. Speech, which its caller paces, and digit
+ * tones, which are paced here, share one slot per 20 ms: tones replace speech,
+ * and the tail that follows them is speech if there is any, or else silence.
+ */
+export const createVoiceSender = ({ now, send, onSendingTones }) => {
+  const tones = createDigitTones();
+  const pacer = createPacer();
+  let keyed = false;
+  let farEndKeyed = false;
+  let sendingTones = false;
+  let stopped = false;
+  let tailFrames = 0;
+  let speechAt = -Infinity;
+  let filledAt = -Infinity;
+
+  const isBusy = () => tailFrames > 0 || !tones.isEmpty();
+
+  const sendFrame = frame => {
+    farEndKeyed = true;
+    if (tailFrames) tailFrames--;
+    send(usrpVoice(frame));
+  };
+
+  const fillSlot = () => {
+    const isTone = !tones.isEmpty();
+    filledAt = now();
+    sendFrame(isTone ? tones.takeFrame() : SILENCE);
+    if (isTone) tailFrames = TAIL_FRAMES;
+  };
+
+  const hasSlotToFill = () => {
+    const isSpeaking = keyed && now() - speechAt < SPEECH_OVERDUE_MS;
+    return !tones.isEmpty() || (tailFrames > 0 && !isSpeaking);
+  };
+
+  const settle = () => {
+    if (farEndKeyed && !keyed && !isBusy()) {
+      farEndKeyed = false;
+      send(USRP_CLOSING);
+    }
+    const isSending = farEndKeyed && !keyed && !stopped;
+    if (isSending === sendingTones) return;
+    sendingTones = isSending;
+    onSendingTones(isSending);
+  };
+
+  return {
+    isKeyed: () => keyed,
+    isBusy,
+    sendTones: tones.add,
+
+    setKeyed(isKeyed) {
+      keyed = isKeyed;
+      settle();
+    },
+
+    sendSpeech(frame) {
+      if (!keyed) return;
+      speechAt = now();
+      if (!tones.isEmpty() || speechAt - filledAt < FRAME_MS / 2) return;
+      pacer.take(speechAt);
+      sendFrame(frame);
+    },
+
+    /** Unkeys and gives up unsent digits. `tick` still sends a tail it owes. */
+    stop() {
+      stopped = true;
+      keyed = false;
+      tones.clear();
+      settle();
+    },
+
+    tick() {
+      while (hasSlotToFill() && pacer.take(now())) fillSlot();
+      if (!hasSlotToFill()) pacer.idle(now());
+      settle();
+    }
+  };
+};
