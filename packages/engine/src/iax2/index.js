@@ -1,0 +1,14 @@
+export {
+  IAX_FORMATS,
+  decodeIaxFrame,
+  encodeIaxFrame,
+  replyOutsideCall
+} from './frames.js';
+export { MD5_METHOD, loginDigest } from './login.js';
+export { createIax2Transport } from './transport.js';
+export {
+  checkMessage,
+  decodeText,
+  encodeText,
+  wireCallsign
+} from '../allstar/index.js';
