@@ -1,0 +1,2 @@
+export { LOGINS } from './logins.js';
+export { createStandInNode } from './standInNode.js';
