@@ -1,9 +1,9 @@
 import { checkField } from './checkField.js';
 
-const AUDIO_AND_LINK = ['txGain', 'rxGain', 'autoReconnect'];
+const COMMON_FIELDS = ['txGain', 'rxGain', 'autoReconnect', 'name'];
 
-// The name is checked after these, as its default is made from them.
-const ACCOUNT_FIELDS = {
+/** Each protocol's typed fields. A default may rest on the fields before it. */
+export const ACCOUNT_FIELDS = {
   iax2: [
     'host',
     'port',
@@ -12,7 +12,7 @@ const ACCOUNT_FIELDS = {
     'nodeNumber',
     'callerId',
     'codec',
-    ...AUDIO_AND_LINK
+    ...COMMON_FIELDS
   ],
   usrp: [
     'host',
@@ -21,7 +21,7 @@ const ACCOUNT_FIELDS = {
     'usrpPeer',
     'callerId',
     'dmrId',
-    ...AUDIO_AND_LINK
+    ...COMMON_FIELDS
   ]
 };
 
@@ -45,7 +45,7 @@ export const checkAccount = given => {
 
   const account = { protocol };
   const defaults = { usrpPeer: 'plain' };
-  for (const field of [...ACCOUNT_FIELDS[protocol], 'name']) {
+  for (const field of ACCOUNT_FIELDS[protocol]) {
     const fallback = field === 'name' ? defaultName(account) : defaults[field];
     const typed = isBlank(given[field]) ? fallback : given[field];
     const result = checkField(field, typed, account);

@@ -5,6 +5,9 @@ import { checkCallerId, checkDmrId } from './fields/identity.js';
 import { checkNodeNumber } from './fields/nodeNumber.js';
 import { checkPort, checkRxPort } from './fields/port.js';
 import { lengthOf, singleSpaced, tidy } from './text.js';
+import { checkMessage } from '../allstar/index.js';
+
+export const LONGEST_LABEL = 20;
 
 // Far more than any field holds, so that no rule need fear a huge paste.
 const LONGEST_TEXT = 2000;
@@ -74,11 +77,11 @@ const RULES = {
     ],
     'Auto-reconnect is true or false.'
   ),
-  label: upTo(20, 'label'),
+  label: upTo(LONGEST_LABEL, 'label'),
   digits: checkSpacedDigits,
   pttTimeoutSec: checkTimeout,
   intentAction: checkIntentAction,
-  body: upTo(255, 'message')
+  body: checkMessage
 };
 
 /**

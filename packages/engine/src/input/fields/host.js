@@ -8,11 +8,10 @@ const LINK_SCHEME = /^(?:iax2?|udp|usrp):(?:\/\/|(?!\d+$))/;
 const NAME_PART = /^[a-z\d](?:[a-z\d-]{0,61}[a-z\d])?$/;
 const MEANT_AS_IPV4 = /^[\d.]+$|\.\d+$|^(?:\d+\.){3}[^.]*$/;
 
+export const LOOPBACK = /^127(?:\.\d+){3}$|^localhost$/i;
+
 const WARNINGS = [
-  [
-    /^127(?:\.\d+){3}$|^localhost$/,
-    'Careful: this is the phone itself, not your node or bridge.'
-  ],
+  [LOOPBACK, 'Careful: this is the phone itself, not your node or bridge.'],
   [
     /^(?:10\.\d+|172\.(?:1[6-9]|2\d|3[01])|192\.168|169\.254|100\.(?:6[4-9]|[7-9]\d|1[01]\d|12[0-7]))\.\d+\.\d+$|\.(?:local|lan|home|home\.arpa|internal|localdomain)$|^[^.]+$/,
     'This is a local address. It works only on that network or its VPN.'

@@ -14,10 +14,12 @@ const NAMELESS = {
 // Operators write a zero with a slash, to tell it from the letter O.
 const asCallsign = word => word.toUpperCase().replace(/[Ø∅]/g, '0');
 
+export const isCallsign = word => CALLSIGN.test(asCallsign(word));
+
 // A word with a real digit goes first, or Bjørn would become BJ0RN.
 const callsignAmong = words =>
   words.find(word => CALLSIGN.test(word.toUpperCase())) ??
-  words.find(word => CALLSIGN.test(asCallsign(word)));
+  words.find(isCallsign);
 
 // Asterisk writes `"name" <number>`. The number we send is always 0.
 const nameIn = text =>

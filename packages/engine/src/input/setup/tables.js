@@ -1,0 +1,59 @@
+import { fieldLabelled } from './labels.js';
+import { quotedAtStart, tidy } from '../text.js';
+
+const DIVIDERS = ['|', '\t', ';', ',', / {2,}/, ' '];
+const RULED_LINE = /^[\s|+:=,;─-]*$/;
+const HOLDS_A_VALUE = /\d{3}|\.\w/;
+
+// "User/password: n0call / Ex4mple" is a table of one row.
+const SLASHED = /^([\w ]{1,30}(?:\/[\w ]{1,30})+):(.+)$/;
+
+const cellsOf = (line, divider) => line.split(divider).map(tidy);
+
+// Most cells of a heading are labels; all of them, if only a space divides them.
+const tableHeadedBy = (line, dividers) =>
+  dividers
+    .map(divider => {
+      const cells = cellsOf(line, divider);
+      const fields = cells.map(fieldLabelled);
+      const known = new Set(fields.filter(Boolean)).size;
+      const filled = cells.filter(Boolean).length;
+      const needed = divider === ' ' ? filled : Math.floor(filled / 2) + 1;
+      return known >= Math.max(2, needed) && { divider, fields };
+    })
+    .find(Boolean);
+
+const readRow = (line, { divider, fields }) => {
+  const cells = cellsOf(line, divider);
+  // Empty cells at the end of a spreadsheet's row went with its outer blanks.
+  const fewest = divider === '\t' ? 2 : fields.length;
+  if (cells.length < fewest || cells.length > fields.length) return null;
+  return cells
+    .map((cell, at) => ({
+      field: fields[at],
+      value: quotedAtStart(cell) ?? cell,
+      sure: true
+    }))
+    .filter(({ field, value }) => field && value);
+};
+
+const readSlashed = line => {
+  const [, labels, values] = SLASHED.exec(line) ?? [];
+  const table = labels && tableHeadedBy(labels, ['/']);
+  return table ? readRow(values, table) : null;
+};
+
+/**
+ * Follows tables whose first row holds labels. Give it each line in turn: it
+ * returns that line's mentions, or null if the line is in no table.
+ */
+export const createTableReader = () => {
+  let table = null;
+  return line => {
+    if (RULED_LINE.test(line)) return [];
+    const row = table && readRow(line, table);
+    if (row) return row;
+    table = HOLDS_A_VALUE.test(line) ? null : tableHeadedBy(line, DIVIDERS);
+    return table ? [] : readSlashed(line);
+  };
+};
