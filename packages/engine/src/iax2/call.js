@@ -23,6 +23,11 @@ const AUDIO_KEYS = textFrame(AUDIO_KEYS_TEXT);
 const GOODBYE = textFrame(DISCONNECT_TEXT);
 const HANGUP = { kind: 'HANGUP', elements: { causeCode: 16 } };
 
+// A HANGUP would overtake the goodbye, which waits in the node's jitter buffer,
+// and a callsign that starts with a digit would stay listed. So the node gets
+// this long to hang up by itself.
+const GOODBYE_MS = 250;
+
 /**
  * One call to a node. It reports through `emit`, with LinkTransport's events.
  * After `onFault` its owner must call `hangUp`.
@@ -32,6 +37,7 @@ export const createCall = (line, account, { emit, onAccepted, onFault }) => {
   let voiceOut;
   let keepAlive;
   let nodeHasLeft = false;
+  let hangUpAt = Infinity;
 
   const exchange = createExchange(line, callRequest(account), frame => {
     if (frame.kind !== 'MINI') setUp.receive(frame);
@@ -79,6 +85,7 @@ export const createCall = (line, account, { emit, onAccepted, onFault }) => {
 
   const takeDeparture = fault => {
     nodeHasLeft = true;
+    hangUpAt = Infinity;
     exchange.abandon();
     onFault(fault);
   };
@@ -107,7 +114,7 @@ export const createCall = (line, account, { emit, onAccepted, onFault }) => {
     sendText,
     start: exchange.open,
     receive: exchange.receive,
-    isSettled: exchange.isSettled,
+    isSettled: () => hangUpAt === Infinity && exchange.isSettled(),
     requestTalker: nodeWatch.requestTalker,
     sendDigits: digits => deliver([AUDIO_KEYS, ...[...digits].map(digitFrame)]),
     sendAudio: frame => voiceOut.send(frame),
@@ -121,8 +128,10 @@ export const createCall = (line, account, { emit, onAccepted, onFault }) => {
 
     hangUp() {
       if (nodeHasLeft) return exchange.leave([]);
-      voiceOut?.unkey();
-      exchange.leave(isConnected() ? [GOODBYE, HANGUP] : [HANGUP]);
+      if (!isConnected()) return exchange.leave([HANGUP]);
+      voiceOut.unkey();
+      exchange.leave([GOODBYE]);
+      hangUpAt = now() + GOODBYE_MS;
     },
 
     /** The last resort, when a HANGUP is stuck behind a lost frame. */
@@ -131,8 +140,13 @@ export const createCall = (line, account, { emit, onAccepted, onFault }) => {
       exchange.abandon();
     },
 
-    /** All that is left to do on a tick once we have hung up. */
-    resend: exchange.tick,
+    /** Takes the place of `tick` after `hangUp`. */
+    tickLeaving() {
+      exchange.tick();
+      if (now() < hangUpAt) return;
+      hangUpAt = Infinity;
+      exchange.leave([HANGUP]);
+    },
 
     tick() {
       setUp.tick();

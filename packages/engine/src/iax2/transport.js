@@ -55,6 +55,7 @@ export const createIax2Transport = ({ net, now, random = Math.random }) => {
     leaveBy = now() + LEAVE_LIMIT_MS;
     call.hangUp();
     registration?.callEnded(fault);
+    leave();
     events.emit('callState', { state: 'ended', ...(fault && { fault }) });
   };
 
@@ -72,7 +73,7 @@ export const createIax2Transport = ({ net, now, random = Math.random }) => {
   const leave = () => {
     const isSettled = call.isSettled() && (registration?.isSettled() ?? true);
     if (!isSettled && now() < leaveBy) {
-      call.resend();
+      call.tickLeaving();
       registration?.tick();
       return;
     }
