@@ -26,7 +26,7 @@ const layer = (files, ...forbidden) => ({
   rules: {
     'no-restricted-imports': [
       'error',
-      { patterns: [...STAND_INS, 'node:*', ...forbidden.flat()] }
+      { patterns: [...new Set([STAND_INS, 'node:*', forbidden].flat(2))] }
     ]
   }
 });
@@ -50,6 +50,7 @@ export default defineConfig([
     rules: {
       // The resolver knows no `exports` maps; the bundlers check packages.
       'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+      'no-void': 'off',
       'prettier/prettier': 'off'
     }
   },

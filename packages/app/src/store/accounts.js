@@ -1,0 +1,72 @@
+import { nanoid } from 'nanoid/non-secure';
+
+import { createListEditor, withRow } from './editList.js';
+
+const LONGEST_NAME = 32;
+const COPY = ' copy';
+
+export const SECRETS_LOCKED =
+  'The phone’s secure store could not be opened. Unlock the phone and try again.';
+
+const locked = () => ({ error: SECRETS_LOCKED });
+
+/**
+ * Accounts and their passwords live in two places that cannot be written
+ * together. A password is written before its account and removed after it, so
+ * a kill in between never leaves an account without one.
+ */
+export const createAccountActions = (stores, secrets) => {
+  const edit = createListEditor(stores.accounts, {
+    limit: 200,
+    noun: 'accounts'
+  });
+
+  const find = id => stores.accounts.getState().items.find(a => a.id === id);
+
+  const putPassword = (id, password) =>
+    password ? secrets.set(id, password) : secrets.remove(id);
+
+  /** Without an id it adds; without a password it keeps the stored one. */
+  const save = ({ password, ...fields }) =>
+    edit(async (items, saveList) => {
+      const account = {
+        createdAt: new Date().toISOString(),
+        sortOrder: Math.max(-1, ...items.map(a => a.sortOrder)) + 1,
+        ...fields,
+        id: fields.id ?? nanoid()
+      };
+      const { id } = account;
+      const oldPassword = password && (await secrets.get(id));
+      if (password) await putPassword(id, password);
+
+      const { error } = await saveList(withRow(items, account));
+      if (error && password) await putPassword(id, oldPassword);
+      return error ? { error } : { id };
+    }).catch(locked);
+
+  const duplicate = async id => {
+    const { createdAt, sortOrder, ...account } = find(id);
+    const name = account.name.slice(0, LONGEST_NAME - COPY.length) + COPY;
+    return secrets
+      .get(id)
+      .then(password => save({ ...account, id: null, name, password }), locked);
+  };
+
+  const remove = id =>
+    edit(async (items, saveList) => {
+      const result = await saveList(items.filter(a => a.id !== id));
+      if (result.error) return result;
+      stores.messages.setState(({ items: messages }) => ({
+        items: messages.filter(({ accountId }) => accountId !== id)
+      }));
+      if (stores.settings.getState().selectedAccountId === id) {
+        stores.settings.setState({ selectedAccountId: null });
+      }
+      await secrets.remove(id);
+      return result;
+    }).catch(() => ({
+      error: 'The account is deleted, but its password could not be removed.'
+    }));
+
+  return { find, save, duplicate, remove };
+};
