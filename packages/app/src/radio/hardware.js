@@ -1,0 +1,105 @@
+import isEqual from 'lodash/isEqual.js';
+
+import { intentRules } from './intents.js';
+import { DIGIT_KEYS, keyName } from './keyCodes.js';
+
+// Many handsets report one press twice, as a key and as a broadcast, and the
+// second may come after the first is over. In toggle mode that would key again.
+const ECHO_MS = 1000;
+
+const PRESSES_SHOWN = 4;
+
+/** Hardware keys and broadcasts, as one more PTT button. */
+export const createHardware = ({ device, stores, ptt }) => {
+  let rules;
+  let listeningTo;
+  let last = { path: null, at: -Infinity };
+  let isDown = false;
+  // What the screen in front has asked for: onKey, onDigit, testing.
+  let claims = {};
+
+  const listen = () => {
+    const settings = stores.settings.getState();
+    rules = intentRules(settings);
+    const digitKeys = claims.onDigit ? [...DIGIT_KEYS.keys()] : [];
+    const wanted = {
+      pttKey: settings.hwKeyCode,
+      actions: [...rules.keys()],
+      screenKeys: claims.onKey ? 'all' : digitKeys
+    };
+    if (isEqual(wanted, listeningTo)) return;
+    // The release of a button that we stop listening to would never come.
+    const isRemapped = ['pttKey', 'actions'].some(
+      name => !isEqual(wanted[name], listeningTo?.[name])
+    );
+    if (isRemapped) letGo();
+    listeningTo = wanted;
+    device.hardware.listen(wanted);
+  };
+
+  const letGo = () => {
+    isDown = false;
+    ptt.up('hardware');
+  };
+
+  const claim = (name, value) => {
+    claims = { ...claims, [name]: value };
+    listen();
+    return () => void claim(name, null);
+  };
+
+  const isTesting = () => claims.testing && stores.phone.getState().foreground;
+
+  const show = (label, down) =>
+    stores.hardware.setState(({ presses }) => ({
+      presses: [{ label, down }, ...presses].slice(0, PRESSES_SHOWN)
+    }));
+
+  const act = (path, down) => {
+    if (isTesting()) show(path, down);
+    if (down === undefined) return;
+    const isEcho = path !== last.path && device.now() - last.at < ECHO_MS;
+    if (!isEcho) last = { path, at: device.now() };
+    if (!down) return letGo();
+    if (isEcho || isDown) return;
+    isDown = true;
+    if (!isTesting()) ptt.down('hardware');
+  };
+
+  const onKey = ({ keyCode, down, repeat }) => {
+    if (repeat) return;
+    if (down && claims.onKey) claims.onKey(keyCode);
+    else if (keyCode === listeningTo.pttKey) act(keyName(keyCode), down);
+    else if (down && DIGIT_KEYS.has(keyCode)) {
+      claims.onDigit?.(DIGIT_KEYS.get(keyCode));
+    }
+  };
+
+  const checkKeyService = async () =>
+    stores.hardware.setState({
+      keyServiceOn: await device.hardware.isKeyServiceOn()
+    });
+
+  device.on('input', input => {
+    if (input.kind === 'key') onKey(input);
+    if (input.kind === 'intent' && rules.has(input.action)) {
+      act('Broadcast', rules.get(input.action)(input));
+    }
+  });
+  device.on('foreground', foreground => foreground && checkKeyService());
+  stores.settings.subscribe(listen);
+  listen();
+
+  // Each lasts until the function that it returns is called.
+  return {
+    captureKey: listener => claim('onKey', listener),
+    captureDigits: listener => claim('onDigit', listener),
+
+    /** Shows presses instead of transmitting. */
+    test() {
+      stores.hardware.setState({ presses: [] });
+      checkKeyService();
+      return claim('testing', true);
+    }
+  };
+};
