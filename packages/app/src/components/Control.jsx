@@ -1,0 +1,33 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+import { useFocusRing } from './useFocusRing.js';
+
+/** What all that can be pressed is made of: a role, a name, a visible focus. */
+export const Control = ({
+  label,
+  role = 'button',
+  filled,
+  style,
+  ...props
+}) => {
+  const [ring, focusProps] = useFocusRing(filled);
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      {...focusProps}
+      {...props}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+        ring
+      ]}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 }
+});
