@@ -1,0 +1,11 @@
+export { AccountsScreen } from './accounts/AccountsScreen.jsx';
+export { MacroScreen } from './keypad/MacroScreen.jsx';
+export { MacrosScreen } from './keypad/MacrosScreen.jsx';
+export { ListsScreen } from './nodes/ListsScreen.jsx';
+export { AppSettingsScreen } from './settings/AppSettingsScreen.jsx';
+export { HardwareScreen } from './settings/HardwareScreen.jsx';
+export { LogScreen } from './settings/LogScreen.jsx';
+export { StationScreen } from './station/StationScreen.jsx';
+export { HeardScreen } from './talk/HeardScreen.jsx';
+export { PasteScreen } from './wizard/PasteScreen.jsx';
+export { WizardScreen } from './wizard/WizardScreen.jsx';

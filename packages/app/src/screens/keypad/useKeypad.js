@@ -1,0 +1,51 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+
+import { useTheme } from '../../components/theme.js';
+import { isBridge } from '../accountLook.js';
+import { useRadio, useSetting } from '../useRadio.js';
+
+const LONGEST = 32;
+
+/** Digits either leave as they are pressed, or are gathered and sent whole. */
+export const useKeypad = account => {
+  const { sendDigits, hardware, changeSettings } = useRadio();
+  const { compact } = useTheme();
+  const mustCompose = isBridge(account);
+  const composing = (useSetting('composeDigits') ?? compact) || mustCompose;
+  const [digits, setDigits] = useState('');
+
+  const press = useCallback(
+    key => {
+      setDigits(shown =>
+        composing
+          ? (shown + key).slice(0, LONGEST)
+          : (shown + key).slice(-LONGEST)
+      );
+      if (!composing) sendDigits(key);
+    },
+    [composing, sendDigits]
+  );
+
+  useFocusEffect(
+    useCallback(() => hardware?.captureDigits(press), [hardware, press])
+  );
+
+  return {
+    digits,
+    composing,
+    mustCompose,
+    press,
+    erase: () => setDigits(composing ? digits.slice(0, -1) : ''),
+
+    async send() {
+      setDigits('');
+      if (!(await sendDigits(digits))) setDigits(typed => typed || digits);
+    },
+
+    setComposing(composeDigits) {
+      setDigits('');
+      changeSettings({ composeDigits });
+    }
+  };
+};
