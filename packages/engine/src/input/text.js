@@ -20,21 +20,3 @@ export const lengthOf = text => Array.from(text).length;
 /** Splits at any system's line ends. On Hermes a pattern is six times slower. */
 export const linesOf = text =>
   text.split('\r\n').join('\n').split('\r').join('\n').split('\n');
-
-const QUOTES = {
-  '"': '"”',
-  '“': '”"',
-  '„': '“”',
-  "'": "'",
-  '‘': '’',
-  '`': '`',
-  '«': '»'
-};
-
-/** What stands between the quotes that open a text, or undefined. */
-export const quotedAtStart = text => {
-  const closers = QUOTES[text[0]];
-  const quoted =
-    closers && new RegExp(`^.(.*?)[${closers}](?=[.,;:!?)*|}]*(?:\\s|$)|[,;])`);
-  return quoted?.exec(text)?.[1];
-};

@@ -71,6 +71,10 @@ const LAYOUTS = [
   'Set the host to node.example.org, port 4570, and log in to node 1999 with user n0call and pw Ex4mple!9',
   'Connect to node.example.org on port 4570 and log in as n0call with the secret Ex4mple!9 to reach node 1999.',
   `From: Club server <admin@mail.example.net>\nTo: user@example.net\nSubject: Your node login\n\nLogin details:\n${FORM}\n\nE-mail address: admin@example.net\nAddress: 12 Example Street`,
+  `Here is your login - it’s ready. The old account - gone for good.\n${FORM}`,
+  'Server & port: node.example.org:4570<br>Node #1999<br>Username and password: n0call / Ex4mple!9',
+  'Host - node.example.org Port - 4570\nUser for node 1999: n0call\nPassword for node 1999: Ex4mple!9\nNode: 1999',
+  `Name,Server,Port,Node,User,Secret\n"Pat, at home",node.example.org,4570,1999,n0call,Ex4mple!9\n,Total,,,,`,
   `Account details\nServer settings\n${FORM}\nPassword reset`,
   `${FORM}\n\nOn Monday you wrote:\n${FORM.replace(/^/gm, '> ')}`,
   `${FORM} (case sensitive)\nEchoLink node: 123456\nSSH port: 222\nAllmon password: Other1\nWe link to node 2999 on Sundays.`
@@ -126,6 +130,34 @@ test('asks for a value that breaks the rules, and says why', () => {
   const { port, nodeNumber, ...rest } = CLUB;
   assert.deepEqual(parseSetup(text), [rest]);
   assert.match(notesOn(text), /Port 1–65535[^]*link command/);
+});
+
+test('never keeps just the leading digits, or the first choice unsaid', () => {
+  assert.equal(parseSetup(FORM.replace('4570', '45 70'))[0].port, undefined);
+  assert.match(
+    notesOn(FORM.replace('1999', '1999 or 1998')),
+    /more than one node number/
+  );
+  assert.match(
+    notesOn(FORM.replace('n0call', 'pat smith')),
+    /follows the username/
+  );
+});
+
+test('takes a # as part of a password, and a plain word before a label', () => {
+  for (const text of [
+    'User: pat\nPassword:\n#1pass',
+    'user pat password #1pass'
+  ]) {
+    assert.deepEqual(parseSetup(text), [
+      { protocol: 'iax2', port: 4569, username: 'pat', password: '#1pass' }
+    ]);
+  }
+});
+
+test('reads a note that only looks like iax.conf by its labels', () => {
+  const text = `[Home]\n${FORM.replace(/:/g, ' =').replace('Password', 'secret')}`;
+  assert.deepEqual(parseSetup(text), [CLUB]);
 });
 
 test('says what it left out', () => {

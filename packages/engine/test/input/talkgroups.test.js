@@ -91,6 +91,12 @@ Mode = *DMR`;
   });
 });
 
+test("minds no spreadsheet's title row, padding or closing bar", () => {
+  assert.deepEqual(listsIn('Our list|||\n|||\n4000 | | | Unlink|'), {
+    DMR: [['4000', 'Unlink']]
+  });
+});
+
 test('counts bad lines, and refuses a node directory', () => {
   assert.equal(
     imported('talkgroups', '4000|||Unlink\n|||No number\nscrap').skipped,

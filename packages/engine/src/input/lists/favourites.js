@@ -1,6 +1,6 @@
 import truncate from 'lodash/truncate.js';
 
-import { sectionIn, valueOf } from './ini.js';
+import { sectionIn, valueOf } from '../ini.js';
 import { BAD, BLANK, GOOD, notARow, readText } from './readLines.js';
 import { LONGEST_LABEL, checkField } from '../checkField.js';
 
@@ -108,7 +108,7 @@ export const createFavouritesReader = () => {
         return awaitCommand(null);
       }
       const [, key, written] = SETTING.exec(line) ?? [];
-      if (!key) return notARow(line, /\w.*=/.test(line));
+      if (!key) return notARow(line, /^\s*\w.*=/.test(line));
       const value = valueOf(written).trim().slice(0, LONGEST_NAME);
       if (/label/i.test(key)) return awaitCommand(value);
       const name = waitingLabel;

@@ -16,14 +16,14 @@ const LABELS = [
   ['username', '(?:user|log in|log on)(?: name| id)?|account'],
   [
     'host',
-    '(?:(?:server|host|node) )?(?:ip address|address|ip)|(?:server|host|domain)(?: name)?|d?dns|fqdn|connect to(?=\\s\\S+\\.\\w)'
+    '(?:(?:server|host|node) )?(?:ip address|address|ip)|(?:server|host)(?:[:/]| (?:&|and) )port|(?:server|host|domain)(?: name)?|d?dns|fqdn|connect to(?=\\s\\S+\\.\\w)'
   ],
   [
     'nodeNumber',
-    'node(?: number| num| no\\.?| id)?|extension|(?:asl|all star(?: link)?)(?: number)?(?=[ :#]+\\d)'
+    'nodes?(?: numbers?| num| no\\.?| id)?|extension|(?:asl|all star(?: link)?)(?: number)?(?=[\\s:#]+\\d)'
   ],
   ['protocol', 'protocol']
-].map(([field, words]) => [field, words.replace(/ (?!:)/g, '[ _-]?')]);
+].map(([field, words]) => [field, words.replace(/ /g, '[ _-]?')]);
 
 const ANY_LABEL = `(?:(?:iax2?|usrp|asl)[ _-]?)?(?:${LABELS.map(([, words]) => `(${words})`).join('|')})`;
 

@@ -1,7 +1,9 @@
+import { valueOf } from '../ini.js';
 import { linesOf, tidy } from '../text.js';
 
-const BLOCK_COMMENT = /^[> \t]*;--(?!-)[^]{0,4000}?--;/gm;
-const COMMENT = /^[;#]/;
+const BLOCK_COMMENT = /^[> \t]*;--(?!-)(?:[^;]|;(?!--)){0,4000}?--;/gm;
+// One word that starts with # may be a password.
+const COMMENT = /^(?:;|#+$|#\S*[\s=])/;
 const HEADING = /^\[([^[\]]{1,80})\]+\s*(?:\(([^()]*)\)\s*)?(?:[;#].*)?$/;
 const SETTING = /^([\w-]+)\s*=>?(.*)$/;
 
@@ -19,7 +21,7 @@ export const cleanLines = text =>
     text
       .replace(BLOCK_COMMENT, '')
       .replace(/[\u00a0\u202f]/g, ' ')
-      .replace(/[\u2028\u2029]/g, '\n')
+      .replace(/[\u2028\u2029]|<br ?\/?>/gi, '\n')
   )
     .map(unquote)
     .filter(line => !COMMENT.test(line))
@@ -27,14 +29,16 @@ export const cleanLines = text =>
 
 export const isSetting = line => SETTING.test(line);
 
-// As in Asterisk, any semicolon starts a comment unless it is written `\;`.
-const withoutComment = value =>
-  tidy(value.replace(/(^|[^\\]);.*/, '$1').replace(/\\;/g, ';'));
+// Asterisk keeps a secret's quotes and #, and ends it at any `;` but `\;`.
+const settingOf = (key, value) =>
+  /^secret$/i.test(key)
+    ? tidy(value.replace(/(^|[^\\]);.*/, '$1').replace(/\\;/g, ';'))
+    : valueOf(value);
 
 const createSection = (name, parents = '') => ({
   name,
   id: name.toLowerCase(),
-  parents: parents.toLowerCase().split(',').map(tidy),
+  parents: parents.toLowerCase().split(',').map(tidy).filter(Boolean),
   settings: new Map()
 });
 
@@ -55,7 +59,7 @@ export const splitSections = lines => {
       section = createSection(tidy(name), parents);
       sections.push(section);
     } else if (key) {
-      section.settings.set(key.toLowerCase(), withoutComment(value));
+      section.settings.set(key.toLowerCase(), settingOf(key, value));
       if (section === headless) prose.push(line);
     } else {
       // A new paragraph ends a stanza; a comment that a mailer wrapped does not.

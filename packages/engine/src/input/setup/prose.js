@@ -78,6 +78,8 @@ const toFinding = (set, shared) => {
   return finding(
     { ...fields, ...(name && { [nameIsLogin ? 'username' : 'name']: name }) },
     ...mentions.flatMap(({ note, sharedNote }) => [note, sharedNote]),
+    mentions.some(({ field, sure }) => field === 'nodeNumber' && !sure) &&
+      'Check that the node number is the one you log in to, and not one that it links to.',
     nameIsLogin && 'The account name was taken as the username.',
     fields.usrpRxPort &&
       fields.port &&

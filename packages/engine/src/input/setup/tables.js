@@ -1,12 +1,15 @@
-import { fieldLabelled } from './labels.js';
-import { quotedAtStart, tidy } from '../text.js';
+import { fieldLabelled, nextLabel } from './labels.js';
+import { quotedAtStart } from './values.js';
+import { tidy } from '../text.js';
 
-const DIVIDERS = ['|', '\t', ';', ',', / {2,}/, ' '];
+const LONGEST_ROW = 1000;
+const UNQUOTED_COMMA = /,(?=(?:[^"]*"[^"]*")*[^"]*$)/;
+const DIVIDERS = ['|', '\t', ';', UNQUOTED_COMMA, / {2,}/, ' '];
 const RULED_LINE = /^[\s|+:=,;─-]*$/;
 const HOLDS_A_VALUE = /\d{3}|\.\w/;
 
 // "User/password: n0call / Ex4mple" is a table of one row.
-const SLASHED = /^([\w ]{1,30}(?:\/[\w ]{1,30})+):(.+)$/;
+const SLASHED = /^([\w /&]+):(.+)$/;
 
 const cellsOf = (line, divider) => line.split(divider).map(tidy);
 
@@ -26,8 +29,11 @@ const tableHeadedBy = (line, dividers) =>
 const readRow = (line, { divider, fields }) => {
   const cells = cellsOf(line, divider);
   // Empty cells at the end of a spreadsheet's row went with its outer blanks.
-  const fewest = divider === '\t' ? 2 : fields.length;
-  if (cells.length < fewest || cells.length > fields.length) return null;
+  const fits =
+    divider === '\t'
+      ? cells.length <= fields.length
+      : cells.length === fields.length;
+  if (!fits || cells.filter(Boolean).length < 2) return null;
   return cells
     .map((cell, at) => ({
       field: fields[at],
@@ -39,7 +45,8 @@ const readRow = (line, { divider, fields }) => {
 
 const readSlashed = line => {
   const [, labels, values] = SLASHED.exec(line) ?? [];
-  const table = labels && tableHeadedBy(labels, ['/']);
+  const table =
+    labels && tableHeadedBy(labels.replace(/ and |&/gi, '/'), ['/']);
   return table ? readRow(values, table) : null;
 };
 
@@ -50,10 +57,12 @@ const readSlashed = line => {
 export const createTableReader = () => {
   let table = null;
   return line => {
+    if (line.length > LONGEST_ROW) return null;
     if (RULED_LINE.test(line)) return [];
     const row = table && readRow(line, table);
     if (row) return row;
-    table = HOLDS_A_VALUE.test(line) ? null : tableHeadedBy(line, DIVIDERS);
+    const mayHeadOne = !HOLDS_A_VALUE.test(line) && nextLabel(line);
+    table = mayHeadOne && tableHeadedBy(line, DIVIDERS);
     return table ? [] : readSlashed(line);
   };
 };

@@ -1,111 +1,137 @@
+import { FIELD_NAMES } from './finding.js';
 import { nextLabel } from './labels.js';
 import { isCallsign } from '../fields/identity.js';
-import { quotedAtStart, tidy } from '../text.js';
+import { tidy } from '../text.js';
 
-// Words that stand where a login would, and say where to find it.
-const NOT_A_LOGIN =
-  /^(?:[*•x]{3,}\.?$|<.*>|\[.*\]$|\(.*\)\.?$|(?:your|the|a|an|my|our|same|see|sent|will|to|in|on|as|and|or|not|no|ask|i|i['’]ll|we|below|above|attached|details|settings|info(?:rmation)?|credentials|set-?up|reset|required|needed|unchanged|wrong|incorrect|correct|case[ -]sensitive|(?:lower|upper)[ -]?case|tb[acd]|n\/a|none)(?:[.,:!]?$|[.,:]? ))/i;
+// Words that stand where a value would, and only speak of it.
+const TALK = `a an and as in no not on or the to i i'll it's my our we your ask see
+  sent will same above below attached none n/a tba tbc tbd details settings info
+  information credentials setup reset required needed unchanged wrong incorrect
+  correct case.sensitive lower.?case upper.?case thanks cheers regards 73`;
+const PLACEHOLDER = /^(?:[*•x]{3,}|\[.*\]|\(.*\))\.?$|^<.*>/i;
+const STARTS_WITH_TALK = new RegExp(
+  `^(?:${TALK.replace(/'/g, "['’]").split(/\s+/).join('|')})(?:[.,:!]?$|[.,:]? )`,
+  'i'
+);
+
+const QUOTED = [
+  ['"', '["”]'],
+  ['[“„]', '["”“]'],
+  ["['‘]", "['’]"],
+  ['`', '`'],
+  ['«', '»'],
+  ['\\*\\*(?!\\*)', '\\*\\*']
+].map(
+  ([opening, closing]) =>
+    new RegExp(`^${opening}(.*?)${closing}(?=[.:!?)*|}]*(?:[\\s,;]|$))`)
+);
 
 const ASIDE = /\s(?:[(;|]|<-|←|[-–—#] |\s)|\t/;
 const CLAUSE_END = /^(?:[.,;!)]|\s*$| (?:and|with|\())/;
 const END_PUNCTUATION = /[.,;:!?)]$/;
+const ALTERNATIVE = /^(?:,| or| and| &| ?\/) ?#?\d{4}|^ or /;
 
-const firstWord = text => /^\S*/.exec(text)[0];
+/** What stands between the quotes that open a text, or undefined. */
+export const quotedAtStart = text =>
+  QUOTED.find(shape => shape.test(text))?.exec(text)[1];
+
+const isTalk = text => STARTS_WITH_TALK.test(text) || PLACEHOLDER.test(text);
 
 const bareWord = text =>
   tidy(/^[^\s,;|]*/.exec(text)[0]).replace(/[.:!?)>\]*]+$/, '');
 
-const matching = shape => text => shape.exec(text)?.[0];
-
 // In a sentence, a plain word after "login" is more likely the sentence going on.
-const isLogin = (text, { anyWord, lastWord }) => {
+const isLogin = (text, takes) => {
+  if (isTalk(text)) return false;
   const word = bareWord(text);
-  if (NOT_A_LOGIN.test(text)) return false;
-  return (
-    anyWord ||
-    /[\d_#$%@]/.test(word) ||
-    (lastWord && CLAUSE_END.test(text.slice(word.length)))
-  );
+  const rest = text.slice(word.length);
+  if (takes === 'word' || takes === 'line' || /[\d_#$%@]/.test(word))
+    return true;
+  const label = nextLabel(rest);
+  const endsAtNextField =
+    label?.start === 0 && /^(?: ?[:=-]| \S*\d)/.test(rest.slice(label.end));
+  return endsAtNextField || (takes === 'lastWord' && CLAUSE_END.test(rest));
 };
 
-const readHost = (text, { anyWord }) => {
-  const word = bareWord(text).replace(/^[<[]|[<\](].*/g, '');
-  if (word.includes('@')) return undefined;
-  if (/\.[a-z]{2}|\d\.\d+\.\d/i.test(word)) return word;
-  return anyWord &&
-    word === text &&
-    !/^dynamic$/i.test(word) &&
-    !NOT_A_LOGIN.test(word)
-    ? word
-    : undefined;
-};
-
-const beforeNextField = text => {
-  for (
-    let label = nextLabel(text, 1);
-    label;
-    label = nextLabel(text, label.end)
-  ) {
-    const follows = text.slice(label.end);
-    if (/\s/.test(text[label.start]) && /^(?: ?[:=#]| \d{4})/.test(follows)) {
-      return text.slice(0, label.start);
-    }
-  }
-  return text;
+const beforeNextField = (text, from = 1) => {
+  const label = nextLabel(text, from);
+  if (!label) return text;
+  const hasValue = /^(?: ?[:=#]| - | \d{4})/.test(text.slice(label.end));
+  return hasValue && /\s/.test(text[label.start])
+    ? text.slice(0, label.start)
+    : beforeNextField(text, label.end);
 };
 
 // On a line of its own a value may hold spaces. In a sentence it is one word.
-const wholeValue = (text, { ownLine }) => {
-  const word = firstWord(text);
-  return ownLine && !/[.,;]$/.test(word)
+const wholeValue = (text, takes) => {
+  const [word] = /^\S*/.exec(text);
+  return takes === 'line' && !/[.,;]$/.test(word)
     ? tidy(beforeNextField(text).split(ASIDE)[0]).replace(/ [/|-]$/, '')
     : word;
 };
 
-const READERS = {
-  protocol: matching(/^(?:iax ?2?|usrp)\b/i),
-  host: readHost,
-  port: matching(/^(?:udp )?\d(?:[\w/-]|[.,]\d)*/i),
-  nodeNumber: matching(/^(?:(?:asl|node) )?[#*]?\d(?:\w|[.,]\d)*/i),
-  dmrId: matching(/^\d{3} \d{4}\b|^\d+/),
-  username: (text, context) => isLogin(text, context) && bareWord(text),
-  password: (text, context) =>
-    isLogin(text, context) && wholeValue(text, context),
-  name: (text, context) => context.anyWord && wholeValue(text, context),
-  callerId(text, context) {
-    if (NOT_A_LOGIN.test(text)) return undefined;
-    if (context.ownLine) return wholeValue(text, context).replace(/[.,;]$/, '');
-    return isCallsign(bareWord(text)) && bareWord(text);
-  }
+const readHost = (text, takes) => {
+  const word = bareWord(text).replace(/^[<[]|[<\](].*/g, '');
+  if (word.includes('@') || /^dynamic$/i.test(word)) return null;
+  const hasDots = /\.[a-z]{2}|\d\.\d+\.\d/i.test(word);
+  return (
+    (hasDots || (takes === 'line' && word === text && !isTalk(word))) && word
+  );
 };
-READERS.usrpRxPort = READERS.port;
 
-const doubtAbout = (password, text) => {
-  const mark = END_PUNCTUATION.exec(password)?.[0];
+const readCallerId = (text, takes) =>
+  takes === 'line' && !isTalk(text)
+    ? wholeValue(text, takes).replace(/[.,;]$/, '')
+    : isCallsign(bareWord(text)) && bareWord(text);
+
+// All of `45 69` or `45.69` is taken, for the field's rule to refuse.
+const readNumber = text =>
+  /^(?:(?:udp|asl|node) )?[#*]?(?:\d{1,3} (?=\d))?\d(?:\w|[.,-]\d|\/(?:udp|tcp))*/i.exec(
+    text
+  )?.[0];
+
+const READERS = {
+  protocol: text => /^(?:iax ?2?|usrp)\b/i.exec(text)?.[0],
+  name: (text, takes) => takes && !isTalk(text) && wholeValue(text, takes),
+  host: readHost,
+  port: readNumber,
+  username: (text, takes) => isLogin(text, takes) && bareWord(text),
+  password: (text, takes) => isLogin(text, takes) && wholeValue(text, takes),
+  nodeNumber: readNumber,
+  callerId: readCallerId,
+  usrpRxPort: readNumber,
+  dmrId: readNumber
+};
+
+const doubtAbout = (field, value, rest) => {
+  const name = FIELD_NAMES[field];
+  if (ALTERNATIVE.test(rest)) {
+    return `The text gives more than one ${name} in a row, and the first was taken.`;
+  }
+  if (field !== 'password' && field !== 'username') return undefined;
+  const mark = END_PUNCTUATION.exec(value)?.[0];
   if (mark) {
-    return `The password ends in "${mark}", which was kept. Remove it if it only belongs to the sentence.`;
+    return `The ${name} ends in "${mark}", which was kept. Remove it if it only belongs to the sentence.`;
   }
-  if (password.includes(' ')) {
-    return 'The password was read with spaces in it. Check where it ends.';
+  if (value.includes(' ')) {
+    return `The ${name} was read with spaces in it. Check where it ends.`;
   }
-  return /^[\s|]*$/.test(text.slice(password.length))
-    ? undefined
-    : 'More text follows the password on its line. Check where it ends.';
+  return !CLAUSE_END.test(rest) && /\w/.test(beforeNextField(rest, 0))
+    ? `More text follows the ${name} on its line. Check where it ends.`
+    : undefined;
 };
 
 /**
  * The value at the start of the text after a label: `{ value, length, note? }`,
- * or null if that is no value of this field. `context` is what the label's
- * wording allows: `anyWord`, a plain word if it is the `lastWord` of its clause,
- * or several words, as the field has its `ownLine`.
+ * or null if that is no value of this field. `takes` comes from the joint.
  */
-export const readValue = (field, text, context) => {
-  const quoted = quotedAtStart(text) ?? /^\*\*([^*].*?)\*\*/.exec(text)?.[1];
+export const readValue = (field, text, takes) => {
+  const quoted = quotedAtStart(text);
   if (quoted !== undefined) {
     return quoted ? { value: quoted, length: quoted.length + 2 } : null;
   }
-  const value = READERS[field](text, context);
+  const value = READERS[field](text, takes);
   if (!value) return null;
-  const note = field === 'password' ? doubtAbout(value, text) : undefined;
+  const note = doubtAbout(field, value, text.slice(value.length));
   return { value, length: value.length, note };
 };

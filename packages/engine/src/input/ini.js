@@ -1,5 +1,5 @@
 // The closing quote is the one that only a comment follows.
-const QUOTED = /^["“'](.*?)["”']\s*(?:[;#].*)?$/;
+const QUOTED = /^["“'](.{0,1000}?)["”']\s*(?:[;#].*)?$/;
 
 /** The name in a `[section]` line, or undefined. */
 export const sectionIn = line =>
