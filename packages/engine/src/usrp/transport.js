@@ -83,10 +83,13 @@ export const createUsrpTransport = ({ net, now }) => {
   };
 
   const connect = account => {
+    if (state === 'ended') return;
     if (account.usrpPeer === 'bridge') {
       const link = { now, send, emit, isKeyed: voice.isKeyed, onFault: end };
       bridge = createBridgeDialogue(link, account);
       bridge.join();
+    } else if (account.isReconnect) {
+      voice.thaw();
     }
     enter('connected');
   };

@@ -5,6 +5,9 @@ import { FRAME_MS, FRAME_SAMPLES, createPacer } from '../audio/index.js';
 // A node that gets under half a second of audio after a digit can freeze keyed.
 const TAIL_FRAMES = 600 / FRAME_MS;
 
+// Any packets free a node that has frozen so. These have no audio to key it.
+const THAW_PACKETS = 1000 / FRAME_MS;
+
 // A node unkeys after 60 ms without audio, so silence steps in before that.
 const SPEECH_OVERDUE_MS = 1.5 * FRAME_MS;
 
@@ -23,6 +26,7 @@ export const createVoiceSender = ({ now, send, onSendingTones }) => {
   let sendingTones = false;
   let stopped = false;
   let tailFrames = 0;
+  let thawPackets = 0;
   let speechAt = -Infinity;
   let filledAt = -Infinity;
 
@@ -30,6 +34,7 @@ export const createVoiceSender = ({ now, send, onSendingTones }) => {
 
   const sendFrame = frame => {
     farEndKeyed = true;
+    thawPackets = 0;
     if (tailFrames) tailFrames--;
     send(usrpVoice(frame));
   };
@@ -75,6 +80,11 @@ export const createVoiceSender = ({ now, send, onSendingTones }) => {
       sendFrame(frame);
     },
 
+    /** Frees a node that an earlier call, cut off in mid-digit, left keyed. */
+    thaw() {
+      thawPackets = THAW_PACKETS;
+    },
+
     /** Unkeys and gives up unsent digits. `tick` still sends a tail it owes. */
     stop() {
       stopped = true;
@@ -86,6 +96,10 @@ export const createVoiceSender = ({ now, send, onSendingTones }) => {
     tick() {
       while (hasSlotToFill() && pacer.take(now())) fillSlot();
       if (!hasSlotToFill()) pacer.idle(now());
+      if (thawPackets) {
+        thawPackets--;
+        send(USRP_CLOSING);
+      }
       settle();
     }
   };

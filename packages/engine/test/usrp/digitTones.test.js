@@ -59,6 +59,13 @@ test('closing in mid-digit drops the rest but sends the tail', async () => {
   assertPacedWithTails(sent);
 });
 
+test('a reconnect frees a frozen node, without keying it', async () => {
+  const { world, sent } = await openLink({ isReconnect: true });
+  await world.advance(5000);
+  assert.equal(sent.length, 50);
+  assert.ok(sent.every(({ keyed, payload }) => !keyed && !payload.length));
+});
+
 test('a bad string, or one too many, is refused whole', async () => {
   const { world, transport, sent } = await openLink();
   const most = '1'.repeat(127);
