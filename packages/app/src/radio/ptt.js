@@ -39,6 +39,12 @@ export const createPtt = ({ device, session, stores, alerts }) => {
     });
   };
 
+  stores.settings.subscribe(
+    settings => settings.pttTimeoutSec,
+    timeoutSec => session.configure({ timeoutSec }),
+    { fireImmediately: true }
+  );
+
   device.on('mic', session.microphone);
   session.on('capture', device.audio.capture);
   session.on('txWarning', () => alerts.tone('warning', 'timeout'));
