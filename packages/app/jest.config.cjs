@@ -11,7 +11,8 @@ const project = platform => {
       '<rootDir>/test/screens/**/*.test.jsx'
     ],
     testPathIgnorePatterns: [`/test/phone/(?!${platform}/)(android|ios)/`],
-    fakeTimers: { enableGlobally: true },
+    // Microtasks are no timers: a phone runs them in the background too.
+    fakeTimers: { enableGlobally: true, doNotFake: ['queueMicrotask'] },
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/phone/widgetSetup.js'

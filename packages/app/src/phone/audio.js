@@ -44,7 +44,7 @@ export const createAudio = (events, createSound) => {
 
   const startUp = async options => {
     running = true;
-    reported = { interruption: 'ended' };
+    reported = {};
     try {
       await sound.start(options);
     } catch (error) {

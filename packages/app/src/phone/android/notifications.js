@@ -41,6 +41,8 @@ export const createNotifications = events => {
     sendStatus();
   });
 
+  native.addListener('statusAction', ({ action }) => tray.forward(action));
+
   // In the background, a tap on a pop-up's button comes as a task.
   defineTask(ACTION_TASK, async ({ data }) =>
     tray.forward(data?.actionIdentifier)

@@ -38,19 +38,31 @@ export const createSound = ({ emit, report, inTurn }) => {
   const ticker = createTicker(() => emit('tick'));
   let options;
   let speaker = null;
+  let interrupted = false;
 
   const reportRoute = async () => {
     const [output] = (await AudioManager.getDevicesInfo()).currentOutputs;
     if (output) report('route', ROUTES[output.category] ?? 'wired');
   };
 
-  const resume = async () => {
+  const activate = async () => {
+    interrupted = false;
     await AudioManager.setAudioSessionActivity(true);
     speaker ??= openSpeaker();
     await speaker.resume();
     microphone.setOpen(options.microphone);
-    report('interruption', 'ended');
+    if (!interrupted) report('interruption', 'ended');
     await reportRoute();
+  };
+
+  // Audio that is running is left alone, as starting it again leaves a gap.
+  const resume = async () => {
+    if (interrupted || !speaker.isRunning()) await activate();
+  };
+
+  const interrupt = () => {
+    interrupted = true;
+    report('interruption', 'began');
   };
 
   const closeSpeaker = () => {
@@ -62,7 +74,7 @@ export const createSound = ({ emit, report, inTurn }) => {
   AudioManager.observeAudioInterruptions(true);
   AudioManager.addSystemEventListener('routeChange', () => inTurn(reportRoute));
   AudioManager.addSystemEventListener('interruption', ({ type }) =>
-    type === 'began' ? report('interruption', 'began') : inTurn(resume)
+    type === 'began' ? interrupt() : inTurn(resume)
   );
 
   return {
@@ -76,7 +88,7 @@ export const createSound = ({ emit, report, inTurn }) => {
       options = given;
       ticker.start();
       AudioManager.setAudioSessionOptions(sessionFor(given));
-      await resume();
+      await activate();
     },
 
     stopSteps: [

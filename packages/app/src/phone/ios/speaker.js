@@ -24,6 +24,7 @@ export const openSpeaker = () => {
 
   return {
     close: () => context.close(),
+    isRunning: () => context.state === 'running',
 
     play(frame) {
       if (waiting.length < QUEUE_FRAMES) {
