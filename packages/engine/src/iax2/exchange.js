@@ -27,11 +27,12 @@ export const createExchange = (line, request, onFrame) => {
   const nextTimestamp = () =>
     (lastTimestamp = Math.max(clock(), lastTimestamp + 1));
 
-  const stamp = frame => ({ timestamp: nextTimestamp(), ...frame });
-
+  // A frame is stamped afresh each time it is sent. One that looks half a second
+  // late resets the jitter buffer, which then drops and reorders digits.
   const transmitFull = (frame, outSeq, resent) => {
-    const inSeq = inbox.nextSeq();
-    transmit({ ...frame, source, destination, outSeq, inSeq, resent });
+    const { timestamp = nextTimestamp() } = frame;
+    const numbers = { source, destination, outSeq, inSeq: inbox.nextSeq() };
+    transmit({ ...frame, ...numbers, timestamp, resent });
   };
 
   const signal = (kind, timestamp = clock()) => {
@@ -73,7 +74,7 @@ export const createExchange = (line, request, onFrame) => {
     clock,
     nextTimestamp,
     open: () => opening.send(),
-    send: (frames, onSettled) => outbox.send(frames.map(stamp), onSettled),
+    send: outbox.send,
     withdraw: outbox.withdraw,
     isSettled: () => outbox.isEmpty() || !opening.hasLeft(),
     silentForMs: () => now() - heardAt,
@@ -106,7 +107,7 @@ export const createExchange = (line, request, onFrame) => {
     /** Sends these frames, and from then on only resends and acknowledges. */
     leave(frames) {
       leaving = true;
-      outbox.sendLast(frames.map(stamp));
+      outbox.sendLast(frames);
     },
 
     /** Gives up on what is unacknowledged. */

@@ -85,7 +85,7 @@ export const createOutbox = ({ now, transmit }) => {
       );
       settle(stale, false);
       for (const entry of stale) {
-        entry.frame = { kind: 'LAGRQ', timestamp: entry.frame.timestamp };
+        entry.frame = { kind: 'LAGRQ' };
         entry.onSettled = undefined;
       }
     },
