@@ -20,8 +20,9 @@ const secondsIn = text => {
 export const checkGain = text => {
   const [, sign, digits] = GAIN.exec(text.replace(/^[−–]/, '-') || '0') ?? [];
   const size = Number(digits?.replace(',', '.'));
+  const rounded = Math.round(size * 100) / 100;
   return size <= LARGEST_GAIN_DB
-    ? { value: sign === '-' && size ? -size : size }
+    ? { value: sign === '-' && rounded ? -rounded : rounded }
     : { error: `Gain is −${LARGEST_GAIN_DB} to +${LARGEST_GAIN_DB} dB.` };
 };
 
