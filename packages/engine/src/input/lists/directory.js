@@ -1,6 +1,7 @@
 import { GOOD, notARow, readText } from './readLines.js';
 import { isCallsign } from '../fields/identity.js';
 
+const NODES_IN_A_BLOCK = 1000;
 const NODE_NUMBER = /^\d{1,7}$/;
 const MEANT_AS_A_ROW = /^(?!\s*node\w*\s*\|)[^|]*\|+[^|]/i;
 
@@ -31,8 +32,15 @@ const toEntry = ({ nodeNumber, callsign, description, location }) => ({
 /** Reads astdb.txt: `node|callsign|description|place`, with no quoting. */
 export const createDirectoryReader = () => {
   const nodes = [];
-  const positions = new Map();
+  const blocks = new Map();
   let described = false;
+
+  // Where each node is in `nodes`. One large map would miss a tick as it grew.
+  const positionsNear = nodeNumber => {
+    const block = Math.floor(nodeNumber / NODES_IN_A_BLOCK);
+    if (!blocks.has(block)) blocks.set(block, new Map());
+    return blocks.get(block);
+  };
 
   return {
     kind: 'directory',
@@ -46,6 +54,7 @@ export const createDirectoryReader = () => {
       const callsign = shown(fields[1]);
       const description = shown(fields[2]);
       if (callsign || description) described = true;
+      const positions = positionsNear(nodeNumber);
       // Of a repeated node, the last row counts.
       const at = positions.get(nodeNumber) ?? nodes.length;
       positions.set(nodeNumber, at);
