@@ -1,5 +1,3 @@
-const ROUTES_BY_PRIORITY = ['bluetooth', 'wired', 'speaker'];
-
 /** What phone calls, headsets and permissions do to transmit and receive. */
 export const followAudioFocus = ({ device, session, stores, power }) => {
   const apply = () => {
@@ -29,11 +27,7 @@ export const followAudioFocus = ({ device, session, stores, power }) => {
   device.on('route', route => {
     const before = stores.phone.getState().route;
     stores.phone.setState({ route });
-    if (
-      ROUTES_BY_PRIORITY.indexOf(route) > ROUTES_BY_PRIORITY.indexOf(before)
-    ) {
-      session.forceUnkey('headset');
-    }
+    if (before !== 'speaker' && route !== before) session.forceUnkey('headset');
   });
 
   // The end of an interruption is not always reported.

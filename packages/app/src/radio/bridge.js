@@ -14,7 +14,7 @@ export const unlinkString = mode =>
 export const createBridge = parts => {
   const { device, session, stores, power, alerts } = parts;
   const store = stores.bridge;
-  // Set once what is `wanted` has been sent: the next status is the answer.
+  // Set once what is `wanted` has been sent: a status in that mode is the answer.
   let answerDueAt = null;
 
   const stopWaiting = () => {
@@ -62,7 +62,11 @@ export const createBridge = parts => {
       })
     );
 
-  session.on('bridgeStatus', () => answerDueAt !== null && stopWaiting());
+  session.on('bridgeStatus', status => {
+    if (answerDueAt === null) return;
+    const { mode } = store.getState().wanted;
+    if (!mode || !status.mode || mode === status.mode) stopWaiting();
+  });
   onLatest('bridgeStatus', ({ mode, talkgroup }) =>
     store.setState({ mode, talkgroup })
   );

@@ -2,13 +2,7 @@ import { isLive } from '@fullquiet/engine';
 import once from 'lodash/once.js';
 
 import { NO_AUDIO } from './alerts.js';
-import { SECRETS_LOCKED } from '../store/accounts.js';
-
-const PASSWORD_LOCKED = {
-  code: 'passwordLocked',
-  title: 'Password unavailable',
-  advice: SECRETS_LOCKED
-};
+import { PASSWORD_MISSING, findPassword } from './password.js';
 
 /** Connect and Disconnect, with all that the phone must grant first. */
 export const createCall = parts => {
@@ -28,15 +22,8 @@ export const createCall = parts => {
   };
 
   const prepare = async account => {
-    let password;
-    if (account.protocol === 'iax2') {
-      try {
-        password = await device.secrets.get(account.id);
-      } catch {
-        return { fault: PASSWORD_LOCKED };
-      }
-      if (!password) return { needsPassword: true };
-    }
+    const { password, fault } = await findPassword(device.secrets, account);
+    if (fault) return { fault };
     await permissions.need('microphone');
     await permissions.need('bluetooth');
     if (stores.settings.getState().background) {
@@ -45,9 +32,20 @@ export const createCall = parts => {
     return (await power.start()) ? { password } : { fault: NO_AUDIO };
   };
 
-  const connect = async accountId => {
-    disconnect();
+  // Other edits of the live account wait for the next Connect.
+  const followEdits = () => {
+    const { accountId, callState } = stores.call.getState();
+    if (!isLive(callState)) return;
     const account = accounts.find(accountId);
+    if (!account) return disconnect();
+    session.configure({ txGain: account.txGain, rxGain: account.rxGain });
+    session.setAutoReconnect(account.autoReconnect);
+  };
+
+  const connect = async accountId => {
+    const account = accounts.find(accountId);
+    if (!account) return;
+    disconnect();
     stores.call.setState(({ outcomes }) => ({
       ...stores.call.getInitialState(),
       outcomes,
@@ -57,16 +55,17 @@ export const createCall = parts => {
 
     const mine = prepare(account);
     preparing = mine;
-    const { password, needsPassword, fault } = await mine;
+    const { password, fault } = await mine;
     if (preparing !== mine) return;
 
-    if (fault) return giveUp('ended', fault);
-    if (needsPassword) {
+    if (fault === PASSWORD_MISSING) {
       giveUp('idle');
       return alerts.prompt({ kind: 'password', accountId });
     }
+    if (fault) return giveUp('ended', fault);
     preparing = null;
     session.connect({ ...account, password });
+    followEdits();
   };
 
   power.run({ isBusy: () => preparing !== null });
@@ -80,15 +79,7 @@ export const createCall = parts => {
     if (!foreground && !stores.settings.getState().background) disconnect();
   });
 
-  // Other edits of the live account wait for the next Connect.
-  stores.accounts.subscribe(() => {
-    const { accountId, callState } = stores.call.getState();
-    if (!isLive(callState)) return;
-    const account = accounts.find(accountId);
-    if (!account) return disconnect();
-    session.configure({ txGain: account.txGain, rxGain: account.rxGain });
-    session.setAutoReconnect(account.autoReconnect);
-  });
+  stores.accounts.subscribe(followEdits);
 
   return {
     connect,
@@ -97,9 +88,7 @@ export const createCall = parts => {
     /** For the screens to call: a notification can start the app without them. */
     connectOnOpen: once(() => {
       const { connectOnOpen, selectedAccountId } = stores.settings.getState();
-      if (connectOnOpen && accounts.find(selectedAccountId)) {
-        connect(selectedAccountId);
-      }
+      if (connectOnOpen) connect(selectedAccountId);
     })
   };
 };

@@ -1,9 +1,23 @@
-import { testConnection } from '@fullquiet/engine';
+import { isLive, testConnection } from '@fullquiet/engine';
 
 import { NO_AUDIO } from './alerts.js';
+import { findPassword } from './password.js';
+
+const IN_USE = {
+  code: 'inUse',
+  title: 'Your call is using these ports',
+  advice: 'Disconnect, then test again.'
+};
+
+// A port is bound only once, and a bridge would drop the call for the test.
+const clash = (one, other) =>
+  [one, other].every(account => account?.protocol === 'usrp') &&
+  (one.usrpRxPort === other.usrpRxPort ||
+    (one.host === other.host && one.port === other.port));
 
 /** "Test connection". It needs the tick, and so the audio, but makes no sound. */
-export const createConnectionCheck = ({ device, platform, stores, power }) => {
+export const createConnectionCheck = parts => {
+  const { device, platform, stores, accounts, power } = parts;
   let test = null;
   let wanted = null;
 
@@ -13,6 +27,17 @@ export const createConnectionCheck = ({ device, platform, stores, power }) => {
     wanted = null;
     test?.cancel();
     show(null);
+  };
+
+  const prepare = async account => {
+    const { accountId, callState } = stores.call.getState();
+    if (isLive(callState) && clash(account, accounts.find(accountId))) {
+      return { fault: IN_USE };
+    }
+    const { password, fault } = await findPassword(device.secrets, account);
+    if (fault) return { fault };
+    const hasAudio = power.isOn() || (await power.start());
+    return hasAudio ? { password } : { fault: NO_AUDIO };
   };
 
   power.run({
@@ -34,14 +59,10 @@ export const createConnectionCheck = ({ device, platform, stores, power }) => {
       cancel();
       const started = { passed: 0, done: false };
       show(started);
-      const stored =
-        account.id && device.secrets.get(account.id).catch(() => '');
-      const password = account.password ?? (await stored) ?? '';
-      const hasAudio = power.isOn() || (await power.start());
-
+      const { password, fault } = await prepare(account);
       if (stores.checks.getState().connection !== started) return;
-      if (hasAudio) wanted = { ...account, password };
-      else show({ passed: 0, done: true, fault: NO_AUDIO });
+      if (fault) show({ passed: 0, done: true, fault });
+      else wanted = { ...account, password };
     }
   };
 };

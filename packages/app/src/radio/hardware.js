@@ -3,8 +3,8 @@ import isEqual from 'lodash/isEqual.js';
 import { intentRules } from './intents.js';
 import { DIGIT_KEYS, keyName } from './keyCodes.js';
 
-// Many handsets report one press twice, as a key and as a broadcast, and the
-// second may come after the first is over. In toggle mode that would key again.
+// Many handsets repeat a press, or report it by two paths, and the second report
+// may come after the first is over. In toggle mode that would key again.
 const ECHO_MS = 1000;
 
 const PRESSES_SHOWN = 4;
@@ -13,7 +13,8 @@ const PRESSES_SHOWN = 4;
 export const createHardware = ({ device, stores, ptt }) => {
   let rules;
   let listeningTo;
-  let last = { path: null, at: -Infinity };
+  let lastPath = null;
+  let lastAt = -Infinity;
   let isDown = false;
   // What the screen in front has asked for: onKey, onDigit, testing.
   let claims = {};
@@ -38,6 +39,7 @@ export const createHardware = ({ device, stores, ptt }) => {
   };
 
   const letGo = () => {
+    if (isDown) lastAt = device.now();
     isDown = false;
     ptt.up('hardware');
   };
@@ -55,22 +57,29 @@ export const createHardware = ({ device, stores, ptt }) => {
       presses: [{ label, down }, ...presses].slice(0, PRESSES_SHOWN)
     }));
 
-  const act = (path, down) => {
-    if (isTesting()) show(path, down);
-    if (down === undefined) return;
-    const isEcho = path !== last.path && device.now() - last.at < ECHO_MS;
-    if (!isEcho) last = { path, at: device.now() };
-    if (!down) return letGo();
-    if (isEcho || isDown) return;
+  const press = path => {
+    const isRecent = device.now() - lastAt < ECHO_MS;
+    if (isDown) lastAt = device.now();
+    if (isRecent && (isDown || path !== lastPath)) return;
+    lastPath = path;
+    lastAt = device.now();
     isDown = true;
-    if (!isTesting()) ptt.down('hardware');
+    if (isTesting()) ptt.stop();
+    else ptt.down('hardware');
+  };
+
+  const act = (path, label, down) => {
+    if (isTesting()) show(label, down);
+    if (down === true) press(path);
+    if (down === false) letGo();
   };
 
   const onKey = ({ keyCode, down, repeat }) => {
     if (repeat) return;
     if (down && claims.onKey) claims.onKey(keyCode);
-    else if (keyCode === listeningTo.pttKey) act(keyName(keyCode), down);
-    else if (down && DIGIT_KEYS.has(keyCode)) {
+    else if (keyCode === listeningTo.pttKey) {
+      act(keyCode, keyName(keyCode), down);
+    } else if (down && DIGIT_KEYS.has(keyCode)) {
       claims.onDigit?.(DIGIT_KEYS.get(keyCode));
     }
   };
@@ -83,7 +92,7 @@ export const createHardware = ({ device, stores, ptt }) => {
   device.on('input', input => {
     if (input.kind === 'key') onKey(input);
     if (input.kind === 'intent' && rules.has(input.action)) {
-      act('Broadcast', rules.get(input.action)(input));
+      act(input.action, 'Broadcast', rules.get(input.action)(input));
     }
   });
   device.on('foreground', foreground => foreground && checkKeyService());

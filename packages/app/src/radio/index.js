@@ -31,15 +31,16 @@ import { createMacroActions } from '../store/macros.js';
  * `comingSoon` shows rows for unbuilt features.
  */
 export const createRadio = (device, { transports, comingSoon } = {}) => {
-  const { stores, storage } = createStores(device.storage);
+  const data = createStores(device.storage);
+  const { stores, storage } = data;
   const platform = { net: device.net, now: device.now, transports };
   const session = createSession({ ...platform, play: device.audio.play });
 
   // Each part is built from those above it.
   const parts = { device, platform, session, stores };
-  parts.accounts = createAccountActions(stores, device.secrets);
-  parts.macros = createMacroActions(stores);
-  parts.favourites = createFavouriteActions(stores);
+  parts.accounts = createAccountActions(data, device.secrets);
+  parts.macros = createMacroActions(data);
+  parts.favourites = createFavouriteActions(data);
   parts.permissions = createPermissions(parts);
   parts.power = createPower(parts);
   parts.alerts = createAlerts(parts);

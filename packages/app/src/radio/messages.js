@@ -1,4 +1,5 @@
 import { checkField } from '@fullquiet/engine';
+import truncate from 'lodash/truncate.js';
 import { nanoid } from 'nanoid/non-secure';
 
 import { createBatch } from './batch.js';
@@ -6,6 +7,10 @@ import { countOf } from './wording.js';
 
 /** Over all accounts: Android reads at most about 2 MB under one key. */
 export const MESSAGES_KEPT = 1000;
+const LONGEST_BODY = 255;
+const LONGEST_SENDER = 20;
+
+const cut = (text, length) => truncate(text, { length, omission: '…' });
 
 export const createMessages = parts => {
   const { session, stores, alerts } = parts;
@@ -35,7 +40,12 @@ export const createMessages = parts => {
 
   session.on('text', ({ from, body }) =>
     receive(
-      stamp({ direction: 'in', from: from || undefined, body, unread: true })
+      stamp({
+        direction: 'in',
+        from: cut(from, LONGEST_SENDER) || undefined,
+        body: cut(body, LONGEST_BODY),
+        unread: true
+      })
     )
   );
 

@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 const METER_PERIOD_MS = 100;
-const COUNTER_PERIOD_MS = 500;
+const METERS_PER_COUNTER = 5;
 const METER_RANGE_DB = 48;
 
 const seconds = ms => Math.floor(ms / 1000);
@@ -33,6 +33,8 @@ const countersOf = readings => ({
 /** Copies the session's state into the stores. Audio never comes this way. */
 export const mirrorSession = ({ device, session, stores, power }) => {
   const { call, meters } = stores;
+  let copiedIn = null;
+  let copies = 0;
 
   session.on('registration', ({ state, fault = null }) =>
     call.setState({ regState: state, regFault: fault })
@@ -61,25 +63,26 @@ export const mirrorSession = ({ device, session, stores, power }) => {
 
   session.on('sendingTones', sendingTones => call.setState({ sendingTones }));
 
-  const copy = pick => {
-    const next = { ...meters.getState(), ...pick(session.readings()) };
+  const copy = withCounters => {
+    const readings = session.readings();
+    const next = {
+      ...meters.getState(),
+      ...metersOf(readings),
+      ...(withCounters && countersOf(readings))
+    };
     if (!shallow(next, meters.getState())) meters.setState(next);
   };
 
-  const copyEvery = (periodMs, pick) => {
-    let dueAt = 0;
-    power.run({
-      // The tick must not stop with a meter stuck above zero.
-      isBusy: () => meters.getState().level > 0,
-      tick() {
-        if (device.now() < dueAt) return;
-        dueAt = (Math.floor(device.now() / periodMs) + 1) * periodMs;
-        copy(pick);
-      }
-    });
-    session.on('closed', () => copy(pick));
-  };
+  session.on('closed', () => copy(true));
 
-  copyEvery(METER_PERIOD_MS, metersOf);
-  copyEvery(COUNTER_PERIOD_MS, countersOf);
+  power.run({
+    // The tick must not stop with a meter stuck above zero.
+    isBusy: () => meters.getState().level > 0,
+    tick() {
+      const period = Math.floor(device.now() / METER_PERIOD_MS);
+      if (period === copiedIn) return;
+      copiedIn = period;
+      copy(copies++ % METERS_PER_COUNTER === 0);
+    }
+  });
 };

@@ -31,7 +31,7 @@ export const createPower = ({ device, session, stores }) => {
     return on;
   };
 
-  const renew = () => on && start();
+  const renew = () => (on || starting) && start();
   stores.settings.subscribe(settings => settings.audioProfile, renew);
   stores.phone.subscribe(phone => phone.permissions, renew);
 

@@ -2,6 +2,8 @@ import { NOT_CONNECTED } from './alerts.js';
 
 const ON_SCREEN = ['screen', 'bar'];
 
+const PRESS_AGAIN = 'Let go, then press again to talk.';
+
 const FORCED_BY = {
   timeout: 'Transmit timed out',
   link: 'Transmit stopped: link lost',
@@ -14,6 +16,7 @@ const FORCED_BY = {
 
 const REFUSED_BY = {
   notConnected: NOT_CONNECTED,
+  held: { title: 'Not transmitting', text: PRESS_AGAIN, mood: 'bad' },
   phoneCall: {
     title: 'Audio is in use',
     text: 'End the phone call, then press again.',
@@ -34,7 +37,7 @@ export const createPtt = ({ device, session, stores, alerts }) => {
     else alerts.tone('cutOff');
     alerts.notify({
       title: FORCED_BY[cause],
-      text: 'Let go, then press again to talk.',
+      text: PRESS_AGAIN,
       mood: 'bad'
     });
   };

@@ -15,11 +15,9 @@ const locked = () => ({ error: SECRETS_LOCKED });
  * together. A password is written before its account and removed after it, so
  * a kill in between never leaves an account without one.
  */
-export const createAccountActions = (stores, secrets) => {
-  const edit = createListEditor(stores.accounts, {
-    limit: 200,
-    noun: 'accounts'
-  });
+export const createAccountActions = (data, secrets) => {
+  const { stores } = data;
+  const edit = createListEditor(data, 'accounts');
 
   const find = id => stores.accounts.getState().items.find(a => a.id === id);
 
@@ -29,14 +27,19 @@ export const createAccountActions = (stores, secrets) => {
   /** Without an id it adds; without a password it keeps the stored one. */
   const save = ({ password, ...fields }) =>
     edit(async (items, saveList) => {
+      const {
+        createdAt = new Date().toISOString(),
+        sortOrder = Math.max(-1, ...items.map(a => a.sortOrder)) + 1
+      } = find(fields.id) ?? {};
       const account = {
-        createdAt: new Date().toISOString(),
-        sortOrder: Math.max(-1, ...items.map(a => a.sortOrder)) + 1,
+        createdAt,
+        sortOrder,
         ...fields,
         id: fields.id ?? nanoid()
       };
       const { id } = account;
-      const oldPassword = password && (await secrets.get(id));
+      // One that can no longer be decrypted must still be replaceable.
+      const oldPassword = password && (await secrets.get(id).catch(() => null));
       if (password) await putPassword(id, password);
 
       const { error } = await saveList(withRow(items, account));

@@ -3,11 +3,8 @@ import { createListEditor } from './editList.js';
 /** A favourite is known by its list (`nodes`, or a mode) and its target. */
 export const favouriteKey = ({ list, target }) => `${list}/${target}`;
 
-export const createFavouriteActions = stores => {
-  const edit = createListEditor(stores.favourites, {
-    limit: 2000,
-    noun: 'favourites'
-  });
+export const createFavouriteActions = data => {
+  const edit = createListEditor(data, 'favourites');
 
   return {
     /** One that is there already keeps its place and takes the new details. */

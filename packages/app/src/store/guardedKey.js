@@ -6,12 +6,13 @@ import { FORMAT_VERSION } from './format.js';
 /**
  * One storage key, in the shape that zustand's `persist` wants. Left alone,
  * `persist` saves its defaults over whatever it failed to read. Here nothing is
- * written until the old value has been read whole or copied to a safe place.
+ * written until the old value has been read whole or copied to a safe place,
+ * and the store `isLoaded()` with it.
  *
  * `salvage(state)` gives `{ state, isWhole }`. `report` gets the key's problem:
  * unreadable, newer, damaged or unsaved, or null once there is none.
  */
-export const guardKey = ({ storage, key, salvage, report }) => {
+export const guardKey = ({ storage, key, salvage, report, isLoaded }) => {
   const writes = new PQueue({ concurrency: 1 });
   let writable = false;
   let failed = false;
@@ -65,7 +66,7 @@ export const guardKey = ({ storage, key, salvage, report }) => {
 
     /** Resolves to whether it was saved. Changes that wait share one write. */
     async setItem(_, value) {
-      if (!writable) return false;
+      if (!writable || !isLoaded()) return false;
       latest = value;
       if (!writes.pending) return writes.add(write);
       waiting ??= writes.add(write);

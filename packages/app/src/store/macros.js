@@ -2,8 +2,8 @@ import { nanoid } from 'nanoid/non-secure';
 
 import { createListEditor, withRow } from './editList.js';
 
-export const createMacroActions = stores => {
-  const edit = createListEditor(stores.macros, { limit: 500, noun: 'macros' });
+export const createMacroActions = data => {
+  const edit = createListEditor(data, 'macros');
 
   const arrange = change =>
     edit((items, save) =>

@@ -33,22 +33,26 @@ const salvageSettings = stored => {
  * and their `setState` resolves to whether the change was saved.
  */
 export const createSavedStores = (storage, onProblem) => {
-  const create = (key, defaults, salvage) =>
-    createStore(
+  const create = (key, defaults, salvage) => {
+    const guarded = guardKey({
+      storage,
+      key,
+      salvage,
+      report: problem => onProblem(key, problem),
+      isLoaded: () => store.persist.hasHydrated()
+    });
+    const store = createStore(
       subscribeWithSelector(
         persist(() => defaults, {
           name: key,
           version: FORMAT_VERSION,
           skipHydration: true,
-          storage: guardKey({
-            storage,
-            key,
-            salvage,
-            report: problem => onProblem(key, problem)
-          })
+          storage: guarded
         })
       )
     );
+    return store;
+  };
 
   const lists = Object.entries(ROWS).map(([key, shape]) => [
     key,

@@ -4,6 +4,8 @@ import { createLink } from './link.js';
 
 const BRIDGE_PATIENCE_MS = 5000;
 
+const CHECKED_AFTER_LOGIN = ['nodeNumber', 'codec'];
+
 const BRIDGE_SILENT = {
   code: 'noReply',
   title: 'No reply from the bridge',
@@ -48,8 +50,9 @@ export const testConnection = (platform, account, onChange) => {
 
   events.on('progress', pass);
   events.on('callState', ({ state, ringing, fault }) => {
-    if (ringing) pass('known');
+    if (ringing || state === 'connected') pass('known');
     if (state === 'connected') giveUpAt = now() + BRIDGE_PATIENCE_MS;
+    if (CHECKED_AFTER_LOGIN.includes(fault?.field)) pass('accepted');
     if (state === 'ended') finish(fault);
   });
   link.connect({ ...account, register: false, autoReconnect: false });

@@ -67,9 +67,13 @@ export const createLink = ({ net, now, events, transports = TRANSPORTS }) => {
     setRegistration({ state: 'unregistered' });
   };
 
+  const isBusy = () => Boolean(attempt) || isLive(callState);
+  const announceIfClosed = () => isBusy() || events.emit('closed');
+
   const end = fault => {
     call.dueAt = null;
     leaveAttempt('ended', fault);
+    announceIfClosed();
   };
 
   const retry = (waitMs, fault) => {
@@ -102,7 +106,7 @@ export const createLink = ({ net, now, events, transports = TRANSPORTS }) => {
   };
 
   const openAttempt = () => {
-    const { account, codec, register } = call;
+    const { account, codec, register, wasUp } = call;
     const transport = transports[account.protocol]({ net, now });
     const mine = { transport, call, over: false };
     const listen = (event, listener) =>
@@ -121,12 +125,12 @@ export const createLink = ({ net, now, events, transports = TRANSPORTS }) => {
     });
     transport.on('closed', () => {
       attempt = null;
-      if (!isLive(callState)) events.emit('closed');
+      announceIfClosed();
     });
 
     attempt = mine;
     call.dueAt = null;
-    transport.open({ ...account, codec, register });
+    transport.open({ ...account, codec, register, isReconnect: wasUp });
   };
 
   const openWhenDue = () => {
@@ -153,7 +157,8 @@ export const createLink = ({ net, now, events, transports = TRANSPORTS }) => {
     },
 
     setAutoReconnect(on) {
-      if (call) call.account.autoReconnect = on;
+      if (!call || call.account.autoReconnect === on) return;
+      call.account.autoReconnect = on;
       if (!on && callState === 'reconnecting') end();
     },
 
@@ -176,7 +181,7 @@ export const createLink = ({ net, now, events, transports = TRANSPORTS }) => {
 
     /** The transport, while it can carry something. */
     transport: () => (callState === 'connected' ? attempt.transport : null),
-    isBusy: () => Boolean(attempt) || isLive(callState),
+    isBusy,
     retryInMs: () =>
       callState === 'reconnecting' && network.online && call.dueAt !== null
         ? Math.max(0, call.dueAt - now())

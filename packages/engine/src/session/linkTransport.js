@@ -17,7 +17,8 @@
  *
  * Methods. Those that send do nothing unless connected.
  *
- *     open(account)        Once. The account holds its password.
+ *     open(account)        Once. The account holds its password, and the link
+ *                          adds `codec`, `register` and `isReconnect`.
  *     close()              Unkeys and leaves politely. Safe in any state.
  *     tick()
  *     key(), unkey()       Open and close an over.

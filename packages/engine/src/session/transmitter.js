@@ -1,11 +1,13 @@
 import { createMicMonitor } from './micMonitor.js';
 import { createVoiceSender } from './voiceSender.js';
+import { SAMPLE_RATE } from '../audio/frames.js';
 
 const WARNING_LEAD_MS = 10000;
 const PIP_EVERY_MS = 30000;
 
 // The last words spoken are still in the microphone's buffer at the release.
 const CAPTURE_TAIL_MS = 120;
+const CAPTURE_TAIL_SAMPLES = (CAPTURE_TAIL_MS * SAMPLE_RATE) / 1000;
 const LONGEST_TAIL_MS = 2000;
 
 /**
@@ -32,10 +34,12 @@ export const createTransmitter = ({ now, events, settings, getTransport }) => {
 
   const finish = cause => {
     if (!over) return;
+    const { sender, capturing } = over;
     const wasOpen = isOpen();
-    setCapture(false);
-    over.sender.close();
+    // The wire comes first, so that no listener can keep us keyed by throwing.
     over = null;
+    sender.close();
+    if (capturing) events.emit('capture', false);
     events.emit('tx', { on: false, cause: wasOpen ? cause : undefined });
   };
 
@@ -53,7 +57,8 @@ export const createTransmitter = ({ now, events, settings, getTransport }) => {
     Object.assign(over, {
       holders: new Set(latched ? [] : [source]),
       monitor: createMicMonitor(),
-      releasedAt: null
+      releasedAt: null,
+      tailSamples: 0
     });
     setCapture(true);
     events.emit('tx', { on: true, source, latched });
@@ -82,13 +87,17 @@ export const createTransmitter = ({ now, events, settings, getTransport }) => {
   };
 
   return {
-    /** A button went down. With `latch`, it keys or unkeys and stays so. */
+    /**
+     * A button went down. With `latch` it keys and stays so, or else unkeys:
+     * always, even after a lost release or while the tail is leaving.
+     */
     press(source, { latch = false } = {}) {
-      if (held.has(source)) return;
+      const isNew = !held.has(source);
       held.add(source);
-      if (!isOpen()) start(source, latch);
-      else if (latch) stop();
-      else over.holders.add(source);
+      if (latch && over) stop();
+      else if (isOpen()) over.holders.add(source);
+      else if (isNew) start(source, latch);
+      else events.emit('txRefused', 'held');
     },
 
     /** The first release ends the over, so a tap makes up for a lost one. */
@@ -110,6 +119,10 @@ export const createTransmitter = ({ now, events, settings, getTransport }) => {
     microphone(samples) {
       if (!over?.capturing) return;
       over.monitor.hear(over.sender.push(samples, settings.txGain));
+      if (isOpen()) return;
+      // After a stall, seconds of what was said off the air arrive at once.
+      over.tailSamples += samples.length;
+      if (over.tailSamples >= CAPTURE_TAIL_SAMPLES) setCapture(false);
     },
 
     tick(nowMs) {
