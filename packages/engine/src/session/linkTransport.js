@@ -24,6 +24,8 @@
  *     key(), unkey()       Open and close an over.
  *     sendAudio(frame)     One Int16Array(160), sent at once; dropped unless
  *                          keyed. The caller paces.
+ *     trailingFrames       Optional: how many frames of silence the far end
+ *                          needs after speech, to play all of it.
  *     sendDtmf(digits)     One or more of 0-9 * # A-D, kept together and in
  *                          order.
  *     sendText(body)

@@ -8,6 +8,9 @@ const PAUSE_FRAMES = 1000 / FRAME_MS;
 const LEAD_FRAMES = 20;
 const TAIL_FRAMES = 15;
 
+// A name that comes this soon after an over began belongs to it.
+const LATE_NAME_MS = 1000;
+
 /**
  * Cuts what is received into overs, and keeps their sound for replay. A node
  * streams on between talkers, so an over ends after a second without speech.
@@ -48,6 +51,13 @@ export const createOvers = ({ events }) => {
     sinceSpeech = [];
   };
 
+  /** The over under way is this talker's, and no later one. */
+  const name = talker => {
+    if (!over) return;
+    over.talker = talker;
+    events.emit('overNamed', { ...over });
+  };
+
   return {
     /** Takes each frame as it is played, and says whether it is speech. */
     hear(frame) {
@@ -65,16 +75,13 @@ export const createOvers = ({ events }) => {
 
     /** What follows is this talker's; null for nobody known. */
     announce(talker) {
-      if (!talker || talker.callerId !== announced?.callerId) end();
+      const isLate = over && !over.talker && lengthMs() < LATE_NAME_MS;
+      if (talker && isLate) name(talker);
+      else if (!talker || talker.callerId !== announced?.callerId) end();
       announced = talker;
     },
 
-    /** The over under way is this talker's, and no later one. */
-    name(talker) {
-      if (!over) return;
-      over.talker = talker;
-      events.emit('overNamed', { ...over });
-    },
+    name,
 
     /** The frames of an ended over, as far as the tape still holds them. */
     *framesOf({ from, to }) {

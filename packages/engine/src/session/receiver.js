@@ -3,6 +3,9 @@ import { createPlayout } from '../audio/index.js';
 
 const MOST_ANNOUNCEMENTS = 16;
 
+// The delay is an estimate, and a talker's last word must not become an over.
+const NAME_LINGERS_MS = 200;
+
 /** From arriving frames to a steady stream, cut into overs as it is played. */
 export const createReceiver = ({ now, events, onSpeech }) => {
   const overs = createOvers({ events });
@@ -16,8 +19,11 @@ export const createReceiver = ({ now, events, onSpeech }) => {
 
     /** A name travels with the audio, so it waits as long as the audio does. */
     announce(talker) {
-      announcements = announcements.slice(1 - MOST_ANNOUNCEMENTS);
-      announcements.push({ talker, dueAt: now() + playout.stats().delayMs });
+      const waitMs = playout.stats().delayMs + (talker ? 0 : NAME_LINGERS_MS);
+      announcements = announcements
+        .filter(waiting => waiting.talker)
+        .slice(1 - MOST_ANNOUNCEMENTS);
+      announcements.push({ talker, dueAt: now() + waitMs });
     },
 
     pull(nowMs) {

@@ -39,7 +39,7 @@ export const createSession = ({ net, now, play, transports }) => {
   };
   let counters = freshCounters();
   let connectedAt = null;
-  let protocol;
+  let isBridge = false;
 
   const link = createLink({ net, now, events, transports });
   const transmitter = createTransmitter({
@@ -67,7 +67,7 @@ export const createSession = ({ net, now, play, transports }) => {
 
   // A bridge names a talker before the audio; a node answers during it.
   events.on('talker', talker => {
-    if (protocol === 'usrp') receiver.announce(talker);
+    if (isBridge) receiver.announce(talker);
     else if (talker) receiver.overs.name(talker);
   });
 
@@ -87,8 +87,11 @@ export const createSession = ({ net, now, play, transports }) => {
 
   const send =
     method =>
-    (...values) =>
-      link.transport()?.[method]?.(...values) ?? Promise.resolve(false);
+    async (...values) => {
+      // Whatever a bridge is sent tunes it, and would move the over elsewhere.
+      if (isBridge && transmitter.isOn()) return false;
+      return link.transport()?.[method]?.(...values) ?? false;
+    };
 
   const playClip = (id, frames, gain) => {
     if (!transmitter.isOn()) speaker.playClip(id, frames, gain);
@@ -96,8 +99,8 @@ export const createSession = ({ net, now, play, transports }) => {
 
   const readings = () => {
     const { delayMs, jitterMs, lossPct } = receiver.stats();
+    const sending = transmitter.readings();
     return {
-      ...counters,
       bufferMs: delayMs,
       jitterMs,
       lossPct,
@@ -108,11 +111,10 @@ export const createSession = ({ net, now, play, transports }) => {
       durationMs: connectedAt === null ? 0 : now() - connectedAt,
       retryInMs: link.retryInMs(),
       overMs: receiver.overs.openMs(),
-      ...(transmitter.readings() ?? {
-        txMs: 0,
-        peak: speaker.peak(),
-        micWarning: null
-      })
+      txMs: sending?.txMs ?? 0,
+      peak: sending?.peak ?? speaker.peak(),
+      micWarning: sending?.micWarning ?? null,
+      ...counters
     };
   };
 
@@ -131,7 +133,7 @@ export const createSession = ({ net, now, play, transports }) => {
 
     connect(account) {
       link.disconnect();
-      protocol = account.protocol;
+      isBridge = account.usrpPeer === 'bridge';
       counters = freshCounters();
       settings.txGain = account.txGain ?? 0;
       settings.rxGain = account.rxGain ?? 0;

@@ -1,41 +1,68 @@
-import { FRAME_SAMPLES } from '../audio/frames.js';
+import { FRAME_MS, FRAME_SAMPLES } from '../audio/frames.js';
 
-const LOUD_ENERGY = FRAME_SAMPLES * 130 ** 2; // -48 dBFS
-const CHANGE_RATIO = 1.6; // 2 dB from one frame to the next
-const CHANGES_IN_SPEECH = 4;
-const LONGEST_STEADY_FRAMES = 25;
+const QUIET_DB = 20; // -70 dBFS
 
-const energyOf = frame => {
-  let energy = 0;
-  for (let i = 0; i < FRAME_SAMPLES; i++) energy += frame[i] * frame[i];
-  return energy;
+// From one frame to the next, in dB.
+const HELD = 0.1;
+const LEVEL_MOVED = 2.5;
+const TIMBRE_MOVED = 2;
+const SWITCHED = 14;
+
+const EVIDENCE = { speech: 1, noise: -0.1, tone: -1, quiet: -1 };
+const ENOUGH_EVIDENCE = 2.5;
+const MOST_EVIDENCE = 7;
+
+// After a breath no longer than this, speech needs no new proof.
+const BREATH_FRAMES = 600 / FRAME_MS;
+
+// Samples two and four apart give bands around 2 and 1 kHz, both free of hum.
+const levelsOf = frame => {
+  let high = 1;
+  let low = 1;
+  for (let i = 4; i < FRAME_SAMPLES; i++) {
+    const sample = frame[i];
+    const near = sample - frame[i - 2];
+    const far = sample - frame[i - 4];
+    high += near * near;
+    low += far * far;
+  }
+  return {
+    level: 10 * Math.log10(high / FRAME_SAMPLES),
+    timbre: 10 * Math.log10(high / low)
+  };
+};
+
+const soundsLike = (before, after) => {
+  if (Math.min(before.level, after.level) < QUIET_DB) return 'quiet';
+  const level = Math.abs(after.level - before.level);
+  const timbre = Math.abs(after.timbre - before.timbre);
+  if (level > SWITCHED || Math.max(level, timbre) < HELD) return 'tone';
+  return level > LEVEL_MOVED || timbre > TIMBRE_MOVED ? 'speech' : 'noise';
 };
 
 /**
- * Tells speech from courtesy tones, Morse and hiss, which are as loud but hold
- * their level: within one burst of sound, only speech keeps changing.
+ * Tells speech from courtesy tones, Morse and hiss, which can be as loud. Tones
+ * switch on, hold and switch off, and hiss barely moves; only speech keeps
+ * gliding in level and timbre.
  *
  * The function it returns takes each frame in turn. It gives 0, or for speech
- * the length of the burst so far in frames, so that the caller can go back for
+ * how many frames ago the evidence began, so that the caller can go back for
  * those that passed before it was sure.
  */
 export const createSpeechDetector = () => {
-  let previous = 0;
+  let previous = { level: 0, timbre: 0 };
+  let evidence = 0;
   let length = 0;
-  let changes = 0;
-  let steady = 0;
+  let sinceSpeech = Infinity;
 
   return frame => {
-    const energy = energyOf(frame);
-    const changed =
-      energy > previous * CHANGE_RATIO || previous > energy * CHANGE_RATIO;
-    previous = energy;
-    length = energy < LOUD_ENERGY ? 0 : length + 1;
-    steady = changed ? 0 : steady + 1;
-
-    // Any sound changes as it begins.
-    if (length <= 2 || steady > LONGEST_STEADY_FRAMES) changes = 0;
-    else if (changed) changes++;
-    return changes >= CHANGES_IN_SPEECH ? length : 0;
+    const levels = levelsOf(frame);
+    const sound = soundsLike(previous, levels);
+    previous = levels;
+    evidence = Math.max(0, Math.min(evidence + EVIDENCE[sound], MOST_EVIDENCE));
+    length = evidence ? length + 1 : 0;
+    const isProved = evidence >= ENOUGH_EVIDENCE || sinceSpeech < BREATH_FRAMES;
+    sinceSpeech = sound === 'speech' && isProved ? 0 : sinceSpeech + 1;
+    return sinceSpeech ? 0 : length;
   };
 };

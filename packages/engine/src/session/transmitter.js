@@ -29,6 +29,7 @@ export const createTransmitter = ({ now, events, settings, getTransport }) => {
   const setCapture = on => {
     if (over.capturing === on) return;
     over.capturing = on;
+    if (!on) over.sender.flush();
     events.emit('capture', on);
   };
 
@@ -82,7 +83,6 @@ export const createTransmitter = ({ now, events, settings, getTransport }) => {
   const drain = tailMs => {
     if (tailMs < CAPTURE_TAIL_MS) return;
     setCapture(false);
-    over.sender.flush();
     if (over.sender.isEmpty()) finish();
   };
 

@@ -1,4 +1,4 @@
-import { FRAME_MS, createFramer } from '../audio/frames.js';
+import { FRAME_MS, FRAME_SAMPLES, createFramer } from '../audio/frames.js';
 import { applyGain } from '../audio/gain.js';
 import { createPacer } from '../audio/pacer.js';
 
@@ -35,7 +35,14 @@ export const createVoiceSender = transport => {
       }
     },
 
-    flush: framer.flush,
+    /** Call once the last words are in. */
+    flush() {
+      const { trailingFrames = 0 } = transport;
+      framer.flush();
+      if (!keyed && !queue.length) return;
+      framer.push(new Int16Array(trailingFrames * FRAME_SAMPLES));
+    },
+
     isEmpty: () => !queue.length,
 
     close() {

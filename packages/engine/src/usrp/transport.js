@@ -126,6 +126,8 @@ export const createUsrpTransport = ({ net, now }) => {
     key: () => voice.setKeyed(isConnected()),
     unkey: () => voice.setKeyed(false),
     sendAudio: voice.sendSpeech,
+    // A node mutes the last 40 ms before the closing packet.
+    trailingFrames: 3,
 
     async sendDtmf(digits) {
       if (!isConnected() || !areDigits(digits)) return false;
