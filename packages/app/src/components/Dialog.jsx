@@ -1,6 +1,7 @@
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 
+import { Backdrop } from './Backdrop.jsx';
 import { ButtonRow } from './ButtonRow.jsx';
 import { Label } from './Label.jsx';
 import { RADIUS, themed } from './theme.js';
@@ -15,6 +16,7 @@ export const Dialog = ({
   onClose
 }) => {
   const styles = useStyles();
+  // Cancel comes first, where a D-pad lands: a double press must confirm nothing.
   const all = [{ title: cancel, kind: 'plain' }, ...buttons].map(button => ({
     ...button,
     onPress: () => {
@@ -30,15 +32,8 @@ export const Dialog = ({
       animationIn="fadeIn"
       animationInTiming={120}
       backdropTransitionInTiming={120}
-      backdropOpacity={0.5}
-      customBackdrop={
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          style={styles.backdrop}
-          onPress={onClose}
-        />
-      }
+      backdropOpacity={1}
+      customBackdrop={<Backdrop onPress={onClose} />}
       style={styles.place}
     >
       <View style={styles.card} testID="dialog">
@@ -48,7 +43,7 @@ export const Dialog = ({
           </Label>
           {text && <Label size="note">{text}</Label>}
           {body}
-          <ButtonRow buttons={all.length > 2 ? all.reverse() : all} />
+          <ButtonRow buttons={all} />
         </ScrollView>
       </View>
     </Modal>
@@ -56,7 +51,6 @@ export const Dialog = ({
 };
 
 const useStyles = themed(({ colours, gutter, compact }) => ({
-  backdrop: { flex: 1, backgroundColor: '#000' },
   place: { margin: gutter, alignItems: 'center' },
   card: {
     width: '100%',

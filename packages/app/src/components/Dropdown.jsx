@@ -16,7 +16,7 @@ export const Dropdown = ({ label, options, value, onChange, testID }) => {
   // The library moves these props onto a touchable of its own.
   const line = ({ id, title, icon, style, ...props }) => (
     <View
-      role="button"
+      accessibilityRole="button"
       {...props}
       onFocus={event => event.target === event.currentTarget && setFocused(id)}
       onBlur={() => setFocused(null)}
@@ -65,7 +65,8 @@ const useStyles = themed(({ colours, target }) => ({
     gap: 8
   },
   button: {
-    minWidth: 120,
+    minWidth: 136,
+    maxWidth: '100%',
     borderWidth: 1,
     borderColor: colours.edge,
     borderRadius: RADIUS

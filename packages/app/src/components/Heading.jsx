@@ -25,6 +25,6 @@ export const Heading = ({ title, action }) => {
 
 const useStyles = themed(({ compact }) => ({
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  alone: { paddingTop: compact ? 10 : 18, paddingBottom: 2 },
+  alone: { paddingTop: compact ? 10 : 18, paddingBottom: compact ? 2 : 6 },
   title: { flexGrow: 1, flexShrink: 1 }
 }));

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Backdrop } from './Backdrop.jsx';
 import { Heading } from './Heading.jsx';
 import { Row } from './Row.jsx';
 import { themed } from './theme.js';
@@ -15,12 +15,7 @@ export const MenuSheet = ({ title, items, onClose }) => {
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        style={styles.backdrop}
-        onPress={onClose}
-      />
+      <Backdrop onPress={onClose} />
       <BottomSheet
         enablePanDownToClose
         animationConfigs={QUICKLY}
@@ -61,7 +56,6 @@ export const MenuSheet = ({ title, items, onClose }) => {
 };
 
 const useStyles = themed(({ colours, gutter, layout }) => ({
-  backdrop: { position: 'absolute', inset: 0, backgroundColor: '#00000080' },
   sheet: {
     borderTopLeftRadius: 12,
     borderTopRightRadius: 12,

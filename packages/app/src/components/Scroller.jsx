@@ -33,7 +33,7 @@ const useStyles = themed(({ gutter, gap, layout }) => ({
       : { paddingTop: gap, gap },
   footer: {
     paddingHorizontal: gutter,
-    paddingTop: 4,
+    paddingTop: gap - 2,
     paddingBottom: layout === 'portrait' ? 16 : gap,
     gap
   }

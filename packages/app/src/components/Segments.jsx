@@ -32,10 +32,11 @@ export const Segments = ({ label, options, value, onChange, testID }) => {
   );
 };
 
-const useStyles = themed(({ colours, target }) => ({
+const useStyles = themed(({ colours, target, compact }) => ({
   group: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    flexGrow: compact ? 1 : 0,
     flexShrink: 1,
     borderRadius: RADIUS,
     backgroundColor: colours.surface
@@ -44,7 +45,7 @@ const useStyles = themed(({ colours, target }) => ({
     flexGrow: 1,
     minHeight: target,
     minWidth: target,
-    paddingHorizontal: 12,
+    paddingHorizontal: compact ? 2 : 12,
     borderRadius: RADIUS,
     alignItems: 'center',
     justifyContent: 'center'

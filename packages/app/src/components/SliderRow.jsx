@@ -44,11 +44,11 @@ export const SliderRow = ({
         <View aria-hidden style={styles.track}>
           <Slider
             focusable={false}
-            value={value}
-            minimumValue={min}
-            maximumValue={max}
+            // It draws a value of 0 at its left end, whatever the range.
+            value={value - min}
+            maximumValue={max - min}
             step={step}
-            onValueChange={onChange}
+            onValueChange={above => onChange(min + above)}
             minimumTrackTintColor={colours.link}
             maximumTrackTintColor={colours.line}
             thumbTintColor={colours.link}

@@ -1,7 +1,6 @@
-import { TargetRow } from './TargetRow.jsx';
+import { RowState, TargetRow } from './TargetRow.jsx';
 import { useLinking } from './useLinking.js';
 import { ActionButton } from '../../components/ActionButton.jsx';
-import { Label } from '../../components/Label.jsx';
 import { RoundButton } from '../../components/RoundButton.jsx';
 import { Row } from '../../components/Row.jsx';
 import { isNodeNumber } from '../../radio/nodes.js';
@@ -21,11 +20,7 @@ const usePendingLabel = nodeNumber => {
     nodes => isNodeNumber(nodeNumber) && nodes.pending[nodeNumber]
   );
   return (
-    pending && (
-      <Label size="note" colour="quiet" maxFontSizeMultiplier={1.3}>
-        {pending.linking ? 'Linking…' : 'Unlinking…'}
-      </Label>
-    )
+    pending && <RowState text={pending.linking ? 'Linking…' : 'Unlinking…'} />
   );
 };
 
@@ -76,9 +71,7 @@ export const NodeTarget = ({ target }) => {
   );
 
   const actions = isLinked ? (
-    <Label size="note" colour="quiet" maxFontSizeMultiplier={1.3}>
-      Linked
-    </Label>
+    <RowState text="Linked" />
   ) : (
     <>
       <RoundButton

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { TargetList } from './TargetList.jsx';
-import { TargetRow } from './TargetRow.jsx';
+import { RowState, TargetRow } from './TargetRow.jsx';
 import { ActionButton } from '../../components/ActionButton.jsx';
 import { Heading } from '../../components/Heading.jsx';
 import { RoundButton } from '../../components/RoundButton.jsx';
@@ -90,6 +90,13 @@ const Talkgroup = ({ target }) => {
   const { bridge } = useRadio();
   const { list: mode, target: dialString, label } = target;
   const title = label || dialString.trim();
+  const state = useWatch('bridge', ({ wanted, ...now }) => {
+    if (wanted)
+      return (
+        wanted.mode === mode && wanted.dialString === dialString && 'Tuning…'
+      );
+    return now.mode === mode && now.talkgroup === dialString && 'Tuned';
+  });
   return (
     <TargetRow
       target={target}
@@ -100,12 +107,16 @@ const Talkgroup = ({ target }) => {
         isPrivateCall(dialString) && 'Private call'
       )}
     >
-      <ActionButton
-        kind="link"
-        title="Tune"
-        label={`Tune ${title}`}
-        onPress={() => bridge.tune({ mode, dialString })}
-      />
+      {state ? (
+        <RowState text={state} />
+      ) : (
+        <ActionButton
+          kind="link"
+          title="Tune"
+          label={`Tune ${title}`}
+          onPress={() => bridge.tune({ mode, dialString })}
+        />
+      )}
     </TargetRow>
   );
 };

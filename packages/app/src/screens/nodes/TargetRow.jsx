@@ -1,11 +1,19 @@
 import { View } from 'react-native';
 
+import { Label } from '../../components/Label.jsx';
 import { RoundButton } from '../../components/RoundButton.jsx';
 import { Row } from '../../components/Row.jsx';
 import { themed } from '../../components/theme.js';
 import { favouriteKey } from '../../store/favourites.js';
 import { joined } from '../format.js';
 import { useRadio, useReport, useWatch } from '../useRadio.js';
+
+/** What stands in a row in place of its buttons. */
+export const RowState = ({ text }) => (
+  <Label size="note" colour="quiet" maxFontSizeMultiplier={1.3}>
+    {text}
+  </Label>
+);
 
 /** A node or talkgroup, with the star that makes it a favourite. */
 export const TargetRow = ({ target, ...row }) => {

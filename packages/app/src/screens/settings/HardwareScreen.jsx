@@ -109,6 +109,7 @@ export const HardwareScreen = () => {
         <Heading title="Broadcast" />
         <ChoiceRow
           dropdown
+          stacked
           title="Handset"
           detail="Once a broadcast is set, any app on this phone could send it."
           testID="intentPreset"

@@ -1,12 +1,10 @@
 import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton.jsx';
-import { EmptyState } from '../../components/EmptyState.jsx';
 import { Label } from '../../components/Label.jsx';
 import { List } from '../../components/List.jsx';
 import { Readable } from '../../components/Readable.jsx';
 import { Remark } from '../../components/Remark.jsx';
-import { Scroller } from '../../components/Scroller.jsx';
 import { LOG_LINES_KEPT } from '../../radio/log.js';
 import { when } from '../format.js';
 import { Page } from '../shell/Page.jsx';
@@ -37,31 +35,17 @@ export const LogScreen = () => {
   return (
     <Page
       title="Connection log"
-      top={
-        lines.length > 0 && (
-          <ActionButton kind="link" title="Copy" onPress={copy} />
-        )
-      }
+      top={<ActionButton kind="link" title="Copy" onPress={copy} />}
     >
-      {lines.length ? (
-        <List
-          data={[...lines].reverse()}
-          renderItem={renderLine}
-          ListHeaderComponent={
-            <Remark
-              text={`The last ${LOG_LINES_KEPT} lines, newest first. It names hosts, but holds no password.`}
-            />
-          }
-        />
-      ) : (
-        <Scroller>
-          <EmptyState
-            icon="file-text"
-            title="Nothing logged yet"
-            text="Connect, and each step of the call is written here."
+      <List
+        data={[...lines].reverse()}
+        renderItem={renderLine}
+        ListHeaderComponent={
+          <Remark
+            text={`The last ${LOG_LINES_KEPT} lines, newest first. It names hosts, but holds no password.`}
           />
-        </Scroller>
-      )}
+        }
+      />
     </Page>
   );
 };

@@ -1,22 +1,29 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { useState } from 'react';
+import { Dimensions, KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { PttBar } from './PttBar.jsx';
 import { TitleBar } from '../../components/TitleBar.jsx';
-import { themed } from '../../components/theme.js';
+import { themed, useTheme } from '../../components/theme.js';
 import { useWatch } from '../useRadio.js';
 
-const SlimPtt = () => {
-  const connected = useWatch('call', call => call.callState === 'connected');
+// Nothing but a keyboard takes this much of the window.
+const LEFT_BY_A_KEYBOARD = 0.75;
+
+const SlimPtt = ({ onlyKeyed }) => {
+  const wanted = useWatch('call', call =>
+    onlyKeyed ? call.tx : call.callState === 'connected'
+  );
   const inFront = useIsFocused();
   const styles = useStyles();
-  return connected && inFront && <PttBar style={styles.bar} />;
+  return wanted && inFront && <PttBar style={styles.bar} />;
 };
 
 /**
- * What every screen has: a title bar (`top` goes in it), room for the keyboard
- * and the notches, and the slim PTT bar unless the screen has its `ownPtt`.
+ * What every screen has: a title bar (`top` goes in it), room for the notches,
+ * and the slim PTT bar unless the screen has its `ownPtt`. They give way to an
+ * open keyboard, which would otherwise leave a small screen no room for a field.
  */
 export const Page = ({
   title,
@@ -28,12 +35,26 @@ export const Page = ({
   children
 }) => {
   const navigation = useNavigation();
+  const { layout } = useTheme();
   const styles = useStyles();
+  const [typing, setTyping] = useState(false);
+  const hasTitleBar = !topless && (layout === 'portrait' || !typing);
+
+  const measure = ({
+    nativeEvent: {
+      layout: { height }
+    }
+  }) =>
+    setTyping(
+      height > 0 &&
+        height < Dimensions.get('window').height * LEFT_BY_A_KEYBOARD
+    );
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <SafeAreaView style={styles.page}>
+      <SafeAreaView style={styles.page} onLayout={measure}>
         <View style={styles.fill}>
-          {!topless && (
+          {hasTitleBar && (
             <TitleBar
               title={title}
               onBack={onBack === undefined ? navigation.goBack : onBack}
@@ -42,9 +63,9 @@ export const Page = ({
             </TitleBar>
           )}
           <View style={styles.fill}>{children}</View>
-          {!ownPtt && <SlimPtt />}
+          {!ownPtt && <SlimPtt onlyKeyed={typing} />}
         </View>
-        {tabs}
+        {!typing && tabs}
       </SafeAreaView>
     </KeyboardAvoidingView>
   );

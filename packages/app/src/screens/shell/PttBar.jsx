@@ -6,11 +6,17 @@ import { Glyph } from '../../components/Glyph.jsx';
 import { HoldControl } from '../../components/HoldControl.jsx';
 import { Label } from '../../components/Label.jsx';
 import { RADIUS, themed } from '../../components/theme.js';
-import { clock, joined } from '../format.js';
+import { joined } from '../format.js';
 import { useCallAccount, useRadio, useWatch } from '../useRadio.js';
 
 // It sits near other controls, so a brush or a stray tap must not key.
 const HOLD_MS = 150;
+
+const WORDS = {
+  ready: ['Hold', 'Hold to talk'],
+  digits: ['Digits', 'Sending digits'],
+  keyed: ['On air', 'Transmitting']
+};
 
 /** The slim PTT of every screen but Talk. `brief` leaves out the account. */
 export const PttBar = ({ brief, style }) => {
@@ -20,7 +26,6 @@ export const PttBar = ({ brief, style }) => {
     tx,
     sendingTones
   }));
-  const seconds = useWatch('meters', meters => meters.txSeconds);
   const account = useCallAccount();
   const timer = useRef(null);
 
@@ -34,16 +39,12 @@ export const PttBar = ({ brief, style }) => {
     ptt.up('bar');
   };
 
-  const resting = sendingTones
-    ? ['Digits', 'Sending digits']
-    : ['Hold', 'Hold to talk'];
-  const [short, long] = tx
-    ? [clock(seconds), `Transmitting ${clock(seconds)}`]
-    : resting;
+  const [short, long] =
+    WORDS[(tx && 'keyed') || (sendingTones && 'digits') || 'ready'];
 
   return (
     <HoldControl
-      label={`Hold to talk on ${account?.name}; tap to stop`}
+      accessibilityHint="A tap stops a transmission"
       testID="ptt-bar"
       focusable={tx}
       tabIndex={tx ? 0 : -1}
@@ -56,7 +57,6 @@ export const PttBar = ({ brief, style }) => {
       <Glyph name="mic" size={17} colour="onFill" />
       <Label
         strong
-        aria-hidden
         size="note"
         colour="onFill"
         numberOfLines={1}

@@ -35,6 +35,8 @@ const useStyles = themed(({ layout, gutter, compact }) => ({
   talk: { flex: 1, flexDirection: layout === 'landscape' ? 'row' : 'column' },
   facts: layout === 'landscape' ? { flex: 1 } : { flexGrow: 0, flexShrink: 1 },
   content: {
+    // So that the button stays under the thumb as the call comes and goes.
+    minHeight: layout === 'portrait' ? 204 : 0,
     paddingHorizontal: gutter,
     paddingBottom: 4,
     gap: compact ? 0 : 14
