@@ -18,7 +18,7 @@ await readyMade.refresh();
 attachKeyboard(radio, phone);
 
 // For the panel around us, and for the browser tests.
-window.bench = { radio, phone, server, readyMade };
+window.bench = { radio, device, phone, server, readyMade };
 window.parent.dispatchEvent(new CustomEvent('bench', { detail: window.bench }));
 
 createRoot(document.getElementById('root')).render(<App radio={radio} />);

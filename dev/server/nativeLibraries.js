@@ -1,6 +1,6 @@
 import { transformAsync } from '@babel/core';
 
-const plugin = () => ({
+const worklets = () => ({
   name: 'worklets',
   transform: {
     filter: {
@@ -25,10 +25,14 @@ const plugin = () => ({
   }
 });
 
-/** Vite settings that run Reanimated's Babel step on the gesture libraries, as Metro does. */
-export const workletsConfig = () => ({
-  plugins: [plugin()],
+/**
+ * Vite settings that treat React Native libraries as Metro does: Reanimated's
+ * Babel step runs on them, and their CommonJS default exports are honoured.
+ */
+export const nativeLibrariesConfig = () => ({
+  plugins: [worklets()],
+  legacy: { inconsistentCjsInterop: true },
   optimizeDeps: {
-    rolldownOptions: { shimMissingExports: true, plugins: [plugin()] }
+    rolldownOptions: { shimMissingExports: true, plugins: [worklets()] }
   }
 });
