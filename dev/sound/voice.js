@@ -1,4 +1,5 @@
-import { SAMPLE_RATE } from '../../packages/engine/src/audio/frames.js';
+import { SAMPLE_RATE } from '@fullquiet/engine';
+
 import { createRandom } from '../sim/random.js';
 
 const VOWEL_RMS = 2100;

@@ -1,7 +1,6 @@
+import { SAMPLE_RATE } from '@fullquiet/engine';
 import { readFileSync, writeFileSync } from 'node:fs';
 import wavefile from 'wavefile';
-
-import { SAMPLE_RATE } from '../../packages/engine/src/audio/frames.js';
 
 // Node loads its CommonJS build, which has no named exports.
 // eslint-disable-next-line import/no-named-as-default-member

@@ -1,16 +1,129 @@
+import { createConcealer } from './concealer.js';
+import { createFrameQueue } from './frameQueue.js';
+import { createJitterMeter } from './jitterMeter.js';
+import { MOST_WARP, createSplicer } from './splicer.js';
+import { createTimeline } from './timeline.js';
+import { createTrack, durationOf } from './track.js';
 import { FRAME_MS, FRAME_SAMPLES } from '../frames.js';
 
-const MAX_FRAMES = 200;
+// The jitter to allow for: at least this until it is known, and at most this.
+const ASSUMED_JITTER_MS = 60;
+const MOST_JITTER_MS = 500;
 
-/** Turns frames that arrive unevenly into one frame for each 20 ms tick. */
+// Delay further than this over the target is won back in about this time.
+const SLACK_MS = 30;
+const CATCH_UP_MS = 4000;
+
+// With less in hand than this share of what the link's usual jitter leaves, an
+// outage may have begun. Slowing the speech down then makes it last longer.
+const LOW_RESERVE = 0.8;
+
+const STATS_LIFE_MS = 10000;
+
+/**
+ * The jitter buffer: turns frames that arrive unevenly into one frame a tick.
+ * Each over starts at a delay that suits the link's recent jitter. A late frame
+ * is waited for, not dropped, and the time is won back afterwards.
+ *
+ *     push(timestampMs, Int16Array(160), nowMs)   On the sender's own clock.
+ *     pull(nowMs)   A new Int16Array(160); call it every 20 ms.
+ *     stats()       { delayMs, jitterMs, lossPct } of the last few seconds.
+ */
 export const createPlayout = () => {
-  const queue = [];
+  const queue = createFrameQueue();
+  const meter = createJitterMeter();
+  const track = createTrack();
+  const concealer = createConcealer(track);
+  const splicer = createSplicer(track);
+  let playedDelayMs = 0;
+  let idleMs = 0;
+
+  const receive = createTimeline(frame => {
+    const isQueued = queue.add(frame);
+    if (isQueued || queue.wasGivenUp(frame)) {
+      frame.dueAt = frame.arrivedAt - meter.measure(frame);
+    }
+    return isQueued;
+  });
+
+  const targetMs = () => {
+    const leastMs = meter.hasSettled() ? 0 : ASSUMED_JITTER_MS;
+    const jitterMs = Math.max(leastMs, meter.jitter().worstMs);
+    return Math.min(jitterMs, MOST_JITTER_MS) + FRAME_MS;
+  };
+
+  // The sound in hand besides the next frame, and that frame's delay if it
+  // were played now.
+  const reserveMs = () =>
+    queue.lengthMs() - FRAME_MS + durationOf(track.waiting());
+  const delayMs = nowMs => {
+    const startsAt = nowMs + durationOf(track.waiting());
+    return Math.max(startsAt - queue.next().dueAt, reserveMs());
+  };
+
+  const warpAt = nowMs => {
+    const target = targetMs();
+    const excessMs = delayMs(nowMs) - target;
+    const lowMs = LOW_RESERVE * (target - meter.jitter().usualMs);
+    if (excessMs < 0 || reserveMs() < lowMs) return MOST_WARP;
+    if (excessMs <= SLACK_MS || track.waiting() < FRAME_SAMPLES) return 0;
+    return -Math.min(excessMs / CATCH_UP_MS, MOST_WARP);
+  };
+
+  const followsOn = () =>
+    !queue.gapMs() && !queue.next().abrupt && !concealer.filledMs();
+
+  // A hole may shrink to half when we are behind.
+  const isReady = nowMs => {
+    const gapMs = queue.gapMs();
+    if (!gapMs) return true;
+    const isDue = delayMs(nowMs) >= targetMs() - FRAME_MS / 2;
+    return isDue && (concealer.hasFaded() || concealer.filledMs() >= gapMs / 2);
+  };
+
+  const playNext = nowMs => {
+    playedDelayMs = delayMs(nowMs);
+    if (followsOn()) {
+      const warp = warpAt(nowMs);
+      splicer.add(queue.take().samples, warp);
+    } else {
+      concealer.resume(queue.take().samples);
+      splicer.reset();
+    }
+  };
+
+  // A cut reaches back into the frame before it, which must still be unplayed.
+  const needsCut = nowMs =>
+    track.waiting() < 2 * FRAME_SAMPLES &&
+    queue.next() &&
+    followsOn() &&
+    warpAt(nowMs) < 0;
+
+  const isIdle = () => !queue.next() && concealer.hasFaded();
 
   return {
-    push(timestampMs, frame) {
-      if (queue.length < MAX_FRAMES) queue.push(frame);
+    push(timestampMs, samples, nowMs) {
+      receive({ timestampMs, samples: samples.slice(), arrivedAt: nowMs });
     },
-    pull: () => queue.shift() ?? new Int16Array(FRAME_SAMPLES),
-    stats: () => ({ delayMs: queue.length * FRAME_MS, jitterMs: 0, lossPct: 0 })
+
+    pull(nowMs) {
+      idleMs = isIdle() ? idleMs + FRAME_MS : 0;
+      if (idleMs) return new Int16Array(FRAME_SAMPLES);
+      while (track.waiting() < FRAME_SAMPLES) {
+        if (queue.next() && isReady(nowMs)) playNext(nowMs);
+        else concealer.fill(FRAME_SAMPLES - track.waiting());
+      }
+      while (needsCut(nowMs)) playNext(nowMs);
+      return track.takeFrame();
+    },
+
+    stats() {
+      const isRecent = idleMs < STATS_LIFE_MS;
+      return {
+        delayMs: Math.round(concealer.hasFaded() ? targetMs() : playedDelayMs),
+        jitterMs: isRecent ? Math.round(meter.jitter().worstMs) : 0,
+        lossPct: isRecent ? queue.lossPct() : 0
+      };
+    }
   };
 };

@@ -1,0 +1,102 @@
+import { PITCH_WINDOW, SHORTEST_PERIOD, findPeriod } from './pitch.js';
+import { crossfade } from './track.js';
+import { energyOf } from '../correlation.js';
+import { FRAME_SAMPLES } from '../frames.js';
+
+/** Speech is never made longer or shorter by more than this share. */
+export const MOST_WARP = 0.24;
+
+// A pause is 100 ms under -45 dBFS. Anything shorter is part of a word.
+const QUIET_ENERGY = FRAME_SAMPLES * 180 ** 2;
+const PAUSE_FRAMES = 5;
+
+// A cut blends two periods into one, so they must be more alike than for a
+// repeat, which keeps both. A hiss can lose a sliver, but would buzz if that
+// were repeated. A pause may be halved, or doubled.
+const CUT = { hiss: SHORTEST_PERIOD, mismatch: 0.35, pauseShare: 0.5 };
+const REPEAT = { hiss: 0, mismatch: 1, pauseShare: 1 };
+
+const mismatchAround = (sound, seam, period) => {
+  let total = 0;
+  for (let i = seam; i < seam + period; i++) {
+    const difference = sound[i] - sound[i - period];
+    total += difference * difference;
+  }
+  return total;
+};
+
+/**
+ * Changes the pace of speech but not its pitch, by cutting or repeating one
+ * pitch period (in a pause, one frame) at the seam between two frames.
+ */
+export const createSplicer = track => {
+  let allowance = 0;
+  let lastEnergy = 0;
+  let quietFrames = 0;
+  let pauseSplices = 0;
+
+  const endPause = () => {
+    quietFrames = 0;
+    pauseSplices = 0;
+  };
+
+  const lengthInPause = ({ pauseShare }) => {
+    if (quietFrames < PAUSE_FRAMES) return 0;
+    if (pauseSplices + 1 > quietFrames * pauseShare) return 0;
+    pauseSplices++;
+    return FRAME_SAMPLES;
+  };
+
+  const lengthInSpeech = ({ hiss, mismatch }, energy) => {
+    if (allowance < PITCH_WINDOW) return 0;
+    const sound = track.sound();
+    const seam = sound.length - FRAME_SAMPLES;
+    const period = findPeriod(sound.subarray(0, seam + PITCH_WINDOW)) ?? hiss;
+    if (period > allowance) return 0;
+    if (mismatchAround(sound, seam, period) > mismatch * energy) return 0;
+    allowance -= period;
+    return period;
+  };
+
+  const splice = (kind, samples, length) => {
+    const before = track.sound().slice(-FRAME_SAMPLES - length, -FRAME_SAMPLES);
+    const after = samples.subarray(0, length);
+    if (kind === CUT) {
+      track.rewind(FRAME_SAMPLES + length);
+      track.append(crossfade(before, after));
+      track.append(samples.subarray(length));
+    } else {
+      track.rewind(FRAME_SAMPLES);
+      track.append(crossfade(after, before));
+      track.append(samples);
+    }
+  };
+
+  return {
+    /**
+     * Adds a frame that follows on from the track. `warp` is the share by which
+     * to lengthen the sound. A negative one needs a frame waiting on the track.
+     */
+    add(samples, warp) {
+      const energy = energyOf(samples);
+      const softer = Math.min(energy, lastEnergy);
+      lastEnergy = energy;
+      if (energy < QUIET_ENERGY) quietFrames++;
+      else endPause();
+
+      const earned = FRAME_SAMPLES * Math.abs(warp || MOST_WARP);
+      allowance = Math.min(allowance + earned, FRAME_SAMPLES);
+      track.append(samples);
+      if (!warp) return;
+      const kind = warp < 0 ? CUT : REPEAT;
+      const length = lengthInPause(kind) || lengthInSpeech(kind, softer);
+      if (length) splice(kind, samples, length);
+    },
+
+    /** After a hole, the sound gets a moment to settle. */
+    reset() {
+      allowance = 0;
+      endPause();
+    }
+  };
+};
