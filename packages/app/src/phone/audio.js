@@ -12,6 +12,9 @@ import { createTonePlayer } from './tones.js';
  *     emit(event, value)     Sends a device event, unless audio is stopping.
  *     report(event, state)   The same, if the state has changed.
  *     inTurn(job)            Runs a job in its turn, if audio still runs then.
+ *
+ * Two events are for the phone's other parts: `audioOn`, and `stalled`, which is
+ * true while sound may not come back until the app is opened.
  */
 export const createAudio = (events, createSound) => {
   const turns = new PQueue({ concurrency: 1 });
@@ -19,6 +22,11 @@ export const createAudio = (events, createSound) => {
   let wanted = false;
   let running = false;
   let reported = {};
+
+  const setWanted = on => {
+    wanted = on;
+    events.emit('audioOn', on);
+  };
 
   const emit = (event, value) => {
     if (wanted) events.emit(event, value);
@@ -67,12 +75,12 @@ export const createAudio = (events, createSound) => {
 
     // A change that fails leaves the tick running, for the call to hang up by.
     start(options) {
-      wanted = true;
+      setWanted(true);
       return turns.add(() => (running ? sound.start : startUp)(options));
     },
 
     stop() {
-      wanted = false;
+      setWanted(false);
       sound.capture(false);
       return inTurn(shutDown);
     },

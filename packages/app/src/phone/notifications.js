@@ -6,6 +6,7 @@ import {
 } from 'expo-notifications';
 import PQueue from 'p-queue';
 
+import { offerResume } from './offerResume.js';
 import { bestEffort } from './support.js';
 
 const POP_UPS_KEPT = 5;
@@ -65,6 +66,7 @@ export const createTray = (events, trigger = null) => {
   addNotificationResponseReceivedListener(response =>
     forward(response.actionIdentifier)
   );
+  offerResume(events, { show, dismiss });
 
   return {
     inTurn,

@@ -51,6 +51,7 @@ test('"Stop retrying" works in the background, and goes with the call', async ()
   device.notifications.clearStatus();
   await advance(100);
 
-  expect(inputs).toEqual([{ kind: 'notification', action: 'disconnect' }]);
+  const tap = { kind: 'notification', action: 'disconnect' };
+  expect(inputs).toEqual({ android: [tap, tap], ios: [tap] }[os.platform]);
   expect(os.tray.size).toBe(0);
 });

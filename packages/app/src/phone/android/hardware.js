@@ -8,6 +8,7 @@ const NAVIGATION_KEYS = [4, 19, 20, 21, 22, 23, 66];
 /** Keys and broadcasts. Every key that goes down is reported as going up. */
 export const createHardware = events => {
   const sourceOfHeld = new Map();
+  let wanted = { pttKey: null, screenKeys: [], audioOn: false };
 
   const forwardKey = ({ source, key }) => {
     if (key.down) sourceOfHeld.set(key.keyCode, source);
@@ -25,6 +26,22 @@ export const createHardware = events => {
   const releaseFrom = lost => () =>
     releaseWhere(({ source }) => source === lost);
 
+  const listenForKeys = changes => {
+    wanted = { ...wanted, ...changes };
+    const { pttKey, screenKeys, audioOn } = wanted;
+    // Between calls, other apps get the key back: it may be Volume Down.
+    const everywhere = audioOn ? pttKey : null;
+    const inverted = screenKeys === 'all';
+    const listed = inverted ? NAVIGATION_KEYS : screenKeys.concat(pttKey ?? []);
+    native.listenForKeys(everywhere, listed, inverted);
+
+    const isStillHeard = ({ keyCode, source }) =>
+      keyCode === everywhere ||
+      (source === 'screen' && listed.includes(keyCode) !== inverted);
+    releaseWhere(key => !isStillHeard(key));
+  };
+
+  events.on('audioOn', audioOn => listenForKeys({ audioOn }));
   native.addListener('key', forwardKey);
   native.addListener('keyServiceStopped', releaseFrom('service'));
   native.addListener('broadcast', intent =>
@@ -38,15 +55,8 @@ export const createHardware = events => {
     isKeyServiceOn: async () => native.isKeyServiceOn(),
 
     listen({ pttKey = null, screenKeys = [], actions = [] }) {
-      const inverted = screenKeys === 'all';
-      const listed = inverted ? NAVIGATION_KEYS : screenKeys;
-      native.listenForKeys(pttKey, listed, inverted);
+      listenForKeys({ pttKey, screenKeys });
       bestEffort(native.listenForBroadcasts(actions));
-
-      const isStillHeard = ({ keyCode, source }) =>
-        keyCode === pttKey ||
-        (source === 'screen' && listed.includes(keyCode) !== inverted);
-      releaseWhere(key => !isStillHeard(key));
     }
   };
 };

@@ -11,6 +11,9 @@ import { bestEffort, native, now } from '../support.js';
 const CHANNEL = 'popUps';
 const ACTION_TASK = 'notificationAction';
 
+// The service also runs for a microphone check, and while a call hangs up.
+const NO_CALL = { title: 'Fullquiet', text: 'Not connected' };
+
 // Android drops updates that come faster than five a second, the last included.
 const REPEAT_AFTER_MS = 1000;
 
@@ -35,6 +38,12 @@ export const createNotifications = events => {
 
   const sendStatus = () => setStatus(status, BUTTONS[kindOfStatus(status)]);
 
+  const clearStatus = () => {
+    repeatAt = Infinity;
+    setStatus(NO_CALL, []);
+    tray.dismissRetrying();
+  };
+
   events.on('tick', () => {
     if (now() < repeatAt) return;
     repeatAt = Infinity;
@@ -43,26 +52,23 @@ export const createNotifications = events => {
 
   native.addListener('statusAction', ({ action }) => tray.forward(action));
 
-  // In the background, a tap on a pop-up's button comes as a task.
+  // In the background, a tap on a pop-up's button comes as a task too. The
+  // only such button disconnects, which is safe to do twice.
   defineTask(ACTION_TASK, async ({ data }) =>
     tray.forward(data?.actionIdentifier)
   );
   tray.inTurn(createChannel);
   tray.inTurn(() => registerTaskAsync(ACTION_TASK));
+  clearStatus();
 
   return {
     post: tray.post,
+    clearStatus,
 
     showStatus(latest) {
       status = latest;
       repeatAt = now() + REPEAT_AFTER_MS;
       sendStatus();
-    },
-
-    clearStatus() {
-      repeatAt = Infinity;
-      setStatus({ title: '', text: '' }, []);
-      tray.dismissRetrying();
     }
   };
 };

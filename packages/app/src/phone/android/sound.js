@@ -6,10 +6,13 @@ import { native, now } from '../support.js';
 // AudioAttributes: USAGE_VOICE_COMMUNICATION and USAGE_MEDIA.
 const USAGES = { call: 2, music: 1 };
 
+// Another app has taken the audio, and no gain will follow.
+const LOSS = -1;
+
 // What each of AudioManager's focus changes means.
 const INTERRUPTIONS = new Map([
   [1, 'ended'], // GAIN
-  [-1, 'began'], // LOSS, which no gain follows
+  [LOSS, 'began'],
   [-2, 'began'], // LOSS_TRANSIENT
   [-3, 'ducked'] // LOSS_TRANSIENT_CAN_DUCK
 ]);
@@ -42,6 +45,7 @@ export const createSound = ({ emit, report, inTurn }) => {
   const requestFocus = async () => {
     const granted = await native.requestFocus(USAGES[options.profile]);
     focus = granted ? 'ended' : 'began';
+    if (granted) report('stalled', false);
     await followFocus();
   };
 
@@ -69,6 +73,7 @@ export const createSound = ({ emit, report, inTurn }) => {
     focus = INTERRUPTIONS.get(change) ?? focus;
     // Unkeying cannot wait for its turn.
     if (focus === 'began') reportInterruption();
+    report('stalled', change === LOSS);
     inTurn(followFocus);
   });
 

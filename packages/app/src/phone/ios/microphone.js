@@ -25,13 +25,16 @@ export const createMicrophone = emit => {
     else recorder.stop();
   };
 
+  // A reset of the system's audio ends the recording without a word.
+  const isStalled = () => open && now() - aliveAt > STALLED_AFTER_MS;
+
   return {
     setOpen,
+    isStalled,
 
     capture(on) {
       capturing = on;
-      // A reset of the system's audio ends the recording without a word.
-      if (on && open && now() - aliveAt > STALLED_AFTER_MS) setOpen(true);
+      if (on && isStalled()) setOpen(true);
     }
   };
 };

@@ -35,10 +35,26 @@ const sessionFor = ({ profile, microphone }) => ({
 
 export const createSound = ({ emit, report, inTurn }) => {
   const microphone = createMicrophone(emit);
-  const ticker = createTicker(() => emit('tick'));
   let options;
   let speaker = null;
   let interrupted = false;
+  let stalled = false;
+
+  const isStalled = () =>
+    interrupted || microphone.isStalled() || Boolean(speaker?.isStalled());
+
+  const setStalled = on => {
+    stalled = on;
+    emit('stalled', on);
+  };
+
+  const ticker = createTicker(() => {
+    emit('tick');
+    if (stalled === isStalled()) return;
+    setStalled(!stalled);
+    // The library restarts its engine at a change of route, and hides a failure.
+    if (stalled && !speaker.isRunning()) inTurn(resume);
+  });
 
   const reportRoute = async () => {
     const [output] = (await AudioManager.getDevicesInfo()).currentOutputs;
@@ -55,14 +71,21 @@ export const createSound = ({ emit, report, inTurn }) => {
     await reportRoute();
   };
 
-  // Audio that is running is left alone, as starting it again leaves a gap.
-  const resume = async () => {
-    if (interrupted || !speaker.isRunning()) await activate();
-  };
-
   const interrupt = () => {
     interrupted = true;
     report('interruption', 'began');
+    setStalled(true);
+  };
+
+  const resume = async () => {
+    // Audio that is running is left alone, as starting it again leaves a gap.
+    if (speaker.isRunning() && !isStalled()) return;
+    try {
+      await activate();
+    } catch (error) {
+      interrupt();
+      throw error;
+    }
   };
 
   const closeSpeaker = () => {

@@ -15,6 +15,8 @@ export const openSpeaker = () => {
   // The library refuses its own default offset.
   source.start(0, 0);
 
+  const isStalled = () => waiting.length >= QUEUE_FRAMES;
+
   const toBuffer = frame => {
     const buffer = context.createBuffer(1, frame.length, SAMPLE_RATE);
     const floats = buffer.getChannelData(0);
@@ -25,11 +27,10 @@ export const openSpeaker = () => {
   return {
     close: () => context.close(),
     isRunning: () => context.state === 'running',
+    isStalled,
 
     play(frame) {
-      if (waiting.length < QUEUE_FRAMES) {
-        waiting.push(source.enqueueBuffer(toBuffer(frame)));
-      }
+      if (!isStalled()) waiting.push(source.enqueueBuffer(toBuffer(frame)));
       return waiting.length;
     },
 

@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 
-import { bootPhone } from '../bootPhone.js';
+import { IN_CALL, bootPhone } from '../bootPhone.js';
 
 const [BACK, DIGIT_1, DPAD_UP, VOLUME_UP, PTT] = [4, 8, 19, 24, 230];
 
@@ -10,6 +10,14 @@ const listening = (wanted, given) => {
   phone.device.hardware.listen({ pttKey: PTT, ...wanted });
   const keys = () => inputs.map(({ keyCode, down }) => [keyCode, down]);
   return { ...phone, inputs, keys };
+};
+
+const inCallWithService = async () => {
+  const phone = listening({}, { keyServiceOn: true });
+  await phone.finish(
+    phone.device.audio.start({ ...IN_CALL, microphone: false })
+  );
+  return phone;
 };
 
 const downThenUp = [
@@ -48,13 +56,23 @@ test('a key held as it is unmapped is released', () => {
 });
 
 test('a key held through the service lasts until that stops', async () => {
-  const { os, device, keys } = listening({}, { keyServiceOn: true });
+  const { os, device, keys } = await inCallWithService();
   expect(await device.hardware.isKeyServiceOn()).toBe(true);
   os.key(PTT, true);
   os.setInSight(false);
   expect(keys()).toHaveLength(1);
 
   os.stopKeyService();
+  expect(keys()).toEqual(downThenUp);
+});
+
+test('after a call, the key is released and left to other apps', async () => {
+  const { os, device, keys, finish } = await inCallWithService();
+  os.setInSight(false);
+  os.key(PTT, true);
+  await finish(device.audio.stop());
+  os.key(PTT, true);
+
   expect(keys()).toEqual(downThenUp);
 });
 

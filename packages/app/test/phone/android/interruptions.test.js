@@ -53,3 +53,17 @@ test('a speaker that dies is opened again', async () => {
   expect(interruptions).toEqual(['ended', 'began', 'ended']);
   expect(os.holds.speaker).toBe(true);
 });
+
+test('only a lasting loss offers a resume, until audio stops', async () => {
+  const { os, audio, advance } = await bootWithAudio();
+  const isOfferedAfter = async event => {
+    event();
+    await advance(300);
+    return os.tray.has('resume');
+  };
+  os.setInSight(false);
+
+  expect(await isOfferedAfter(() => os.setPhoneCall(true))).toBe(false);
+  expect(await isOfferedAfter(() => os.changeFocus(LOSS))).toBe(true);
+  expect(await isOfferedAfter(audio.stop)).toBe(false);
+});

@@ -66,3 +66,12 @@ test('a recording that ended unnoticed starts again at the next press', async ()
 
   expect(await hearsMicrophone(phone)).toBe(true);
 });
+
+test('playback that ended unnoticed starts again', async () => {
+  const { os, audio, device, advance } = await bootWithAudio();
+  device.on('tick', () => audio.play(new Int16Array(160)));
+  os.holds.engine = false;
+  await advance(1000);
+
+  expect(os.played).not.toEqual([]);
+});

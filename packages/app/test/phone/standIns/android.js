@@ -48,7 +48,8 @@ const createService = (os, send) => {
 
     setStatus(title, text, actions, labels) {
       const now = os.world.now();
-      updatedAt = [...updatedAt.filter(at => now - at < 1000), now];
+      updatedAt = updatedAt.filter(at => now - at < 1000);
+      if (os.holds.service) updatedAt.push(now);
       if (updatedAt.length <= 5) status = { title, text, actions, labels };
     }
   };

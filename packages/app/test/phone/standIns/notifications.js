@@ -24,9 +24,8 @@ export const createNotificationModules = os => {
       actionIdentifier: button.identifier,
       notification: { request: { identifier, content } }
     };
-    if (os.platform === 'ios' || os.inSight) {
-      return responses.emit('onDidReceiveNotificationResponse', data);
-    }
+    responses.emit('onDidReceiveNotificationResponse', data);
+    if (os.inSight) return;
     for (const taskName of tasks) {
       taskManager.emit(TASK_EVENT, { data, executionInfo: { taskName } });
     }
