@@ -21,15 +21,19 @@ const PARROT = { callsign: 'PARROT', name: 'Echo test', dmrId: '9990' };
 
 /**
  * A stand-in for a DVSwitch bridge, built from the dialogue that open clients
- * speak. Its one client is whoever sent the last packet.
+ * speak. Its one client is the one given, or whoever sent the last packet.
  *
  * Options: `silent` makes it deaf and dumb; `parrot` plays each over back.
  */
-export const createStandInBridge = async ({ net, now, port = 0 }) => {
+export const createStandInBridge = async ({
+  net,
+  now,
+  port = 0,
+  client = null
+}) => {
   const events = createNanoEvents();
   const options = { silent: false, parrot: true };
   const station = { joined: false, callsign: null, dmrId: null };
-  let client = null;
   let sequence = 0;
   let heartbeatAt = now() + HEARTBEAT_MS;
 

@@ -13,7 +13,9 @@ const HANG_MS = 2000;
 
 // Memory is measured from when the caches and bounded lists have filled.
 const WARM_UP_SHARE = 0.2;
-const GROWTH_LIMIT_KB = 3000;
+
+// The replay tape takes its 4.8 MB whenever a call first hears speech.
+const GROWTH_LIMIT_KB = 8000;
 
 setFlagsFromString('--expose-gc');
 const collectGarbage = runInNewContext('gc');
@@ -26,9 +28,15 @@ const heldKb = () => {
   return Math.round((heapUsed + arrayBuffers) / 1000);
 };
 
-const fuzz = async (name, inputs, seed) => {
+/** `draw()` makes the target's next seeded input, and `feed(input)` tries it. */
+export const openFuzzTarget = async (name, seed) => {
   const mutator = createMutator(seed);
   const target = READERS[name] ?? (await CALLS[name](mutator, seed));
+  return { ...target, draw: () => target.draw(mutator) };
+};
+
+const fuzz = async (name, inputs, seed) => {
+  const target = await openFuzzTarget(name, seed);
   const failure = (what, cause) =>
     new Error(`Fuzzing ${name} with seed ${seed}: ${what}`, { cause });
   let slowestMs = 0;
@@ -36,7 +44,7 @@ const fuzz = async (name, inputs, seed) => {
 
   for (let index = 0; index < inputs; index++) {
     if (index >= inputs * WARM_UP_SHARE) warmKb ??= heldKb();
-    const input = target.draw(mutator);
+    const input = target.draw();
     const before = process.cpuUsage();
     try {
       await target.feed(input);
