@@ -61,6 +61,11 @@ test('when the stream stops, the sound fades out within 100 ms', () => {
   );
 });
 
+test('made-up sound is never louder than what came', () => {
+  const tone = renderNotes([[400, 1000]], 8000);
+  assert.equal(peakOf(play(send(toFrames(tone))).sound), peakOf(tone));
+});
+
 test('callers may change the frames they push and pull', () => {
   const frames = toFrames(generateVoice(1));
   const expected = toFrames(play(send(frames)).sound);

@@ -1,7 +1,7 @@
 import { LONGEST_PERIOD, findPeriod } from './pitch.js';
 import { crossfade, durationOf } from './track.js';
 import { FRAME_SAMPLES } from '../frames.js';
-import { clip } from '../gain.js';
+import { peakOf } from '../gain.js';
 
 const FADE_SAMPLES = 5 * FRAME_SAMPLES;
 const JOIN_SAMPLES = 16;
@@ -10,9 +10,11 @@ const JOIN_SAMPLES = 16;
 const loopFrom = sound => {
   const period = findPeriod(sound) ?? LONGEST_PERIOD;
   const loop = sound.slice(-period);
+  const peak = peakOf(loop);
   const step = loop[period - 1] - sound[sound.length - period - 1];
   for (let i = 0; i < JOIN_SAMPLES; i++) {
-    loop[i] = clip(loop[i] + step * (1 - (i + 1) / JOIN_SAMPLES));
+    const bent = loop[i] + step * (1 - (i + 1) / JOIN_SAMPLES);
+    loop[i] = Math.max(-peak, Math.min(bent, peak));
   }
   return loop;
 };
