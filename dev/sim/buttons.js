@@ -74,7 +74,7 @@ export const createButtons = ({ rig, operator, facts }) => {
 
       if (source === 'hardware') wasClear = isClear;
       if (meansStop && isClear) operator.stop();
-      const surelyHolds = !latches && (isClear || !state('call').tx);
+      const surelyHolds = !latches && (mustKey || !state('call').tx);
       if (meansTalk) operator.talk(surelyHolds ? source : null);
       if (isClear || !held.has(source)) held.set(source, control);
       report(control, true);
