@@ -28,7 +28,14 @@ export const ActionButton = ({
       style={[styles.button, styles[kind], style]}
     >
       {icon && <Glyph name={icon} size={17} colour={ink} />}
-      <Label strong centred size="note" colour={ink} style={styles.title}>
+      <Label
+        strong
+        centred
+        size="note"
+        colour={ink}
+        maxFontSizeMultiplier={kind === 'link' ? 1.4 : undefined}
+        style={styles.title}
+      >
         {title}
       </Label>
     </Control>

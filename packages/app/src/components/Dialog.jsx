@@ -1,5 +1,6 @@
 import { ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Backdrop } from './Backdrop.jsx';
 import { ButtonRow } from './ButtonRow.jsx';
@@ -16,6 +17,7 @@ export const Dialog = ({
   onClose
 }) => {
   const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
   // Cancel comes first, where a D-pad lands: a double press must confirm nothing.
   const all = [{ title: cancel, kind: 'plain' }, ...buttons].map(button => ({
     ...button,
@@ -34,7 +36,7 @@ export const Dialog = ({
       backdropTransitionInTiming={120}
       backdropOpacity={1}
       customBackdrop={<Backdrop onPress={onClose} />}
-      style={styles.place}
+      style={[styles.place, { paddingTop: top, paddingBottom: bottom }]}
     >
       <View style={styles.card} testID="dialog">
         <ScrollView contentContainerStyle={styles.content}>

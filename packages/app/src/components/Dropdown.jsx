@@ -60,6 +60,7 @@ const useStyles = themed(({ colours, target }) => ({
   line: {
     minHeight: target,
     paddingHorizontal: 12,
+    paddingVertical: 4,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Control } from './Control.jsx';
@@ -24,6 +24,17 @@ export const HoldControl = ({
   const letGo = useEffectEvent(onUp);
   useEffect(() => () => letGo(), []);
 
+  // Android gives later fingers to the first one's target, so waiting for the
+  // responder's release would let a resting palm hold the control down.
+  const finger = useRef(null);
+  const onGrant = ({ nativeEvent }) => {
+    finger.current = nativeEvent.identifier;
+    onDown();
+  };
+  const onFingerUp = ({ nativeEvent: { touches } }) => {
+    if (!touches.some(touch => touch.identifier === finger.current)) onUp();
+  };
+
   return (
     <Control
       filled
@@ -36,8 +47,8 @@ export const HoldControl = ({
         style={[styles.face, faceStyle]}
         onStartShouldSetResponder={always}
         onResponderTerminationRequest={never}
-        onResponderGrant={() => void onDown()}
-        onResponderRelease={() => onUp()}
+        onResponderGrant={onGrant}
+        onResponderEnd={onFingerUp}
         onResponderTerminate={() => onUp()}
       >
         {children}

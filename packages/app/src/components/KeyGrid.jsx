@@ -20,11 +20,7 @@ export const KeyGrid = ({ onKey }) => {
           onPress={() => onKey(key)}
           style={styles.key}
         >
-          <Label
-            size="key"
-            colour={column === 3 ? 'link' : 'text'}
-            maxFontSizeMultiplier={1.3}
-          >
+          <Label size="key" colour={column === 3 ? 'link' : 'text'}>
             {key}
           </Label>
         </Control>

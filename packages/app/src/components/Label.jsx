@@ -13,6 +13,9 @@ const SIZES = {
   key: [28, 22]
 };
 
+// As on Android, text that is large already grows less.
+const LARGEST_SCALE = { title: 1.6, display: 1.4, key: 1.3 };
+
 export const Label = ({
   size = 'body',
   colour = 'text',
@@ -25,6 +28,7 @@ export const Label = ({
   const inks = useInks();
   return (
     <Text
+      maxFontSizeMultiplier={LARGEST_SCALE[size]}
       {...props}
       style={[
         styles[size],
@@ -43,6 +47,7 @@ const useInks = themed(({ colours }) =>
 
 const useStyles = themed(({ compact }) => ({
   ...mapValues(SIZES, ([usual, small]) => ({
+    minWidth: 0,
     fontFamily: FONTS.regular,
     fontSize: compact ? small : usual
   })),

@@ -17,6 +17,9 @@ export const MenuSheet = ({ title, items, onClose }) => {
     <>
       <Backdrop onPress={onClose} />
       <BottomSheet
+        // Attached, it is clipped, and focusing a row as it rises scrolls it.
+        detached
+        enableOverDrag={false}
         enablePanDownToClose
         animationConfigs={QUICKLY}
         topInset={top}

@@ -21,6 +21,7 @@ export const PopUp = ({ title, text, mood, onPress }) => {
     <View style={styles.place}>
       <Control
         tabIndex={-1}
+        accessible={false}
         focusable={false}
         testID="pop-up"
         onPress={onPress}

@@ -10,6 +10,9 @@ const connected = (tab = 'talk', more) =>
   showStory({ connect: true, routes: onTab(tab), ...more });
 const ptt = () => screen.getByRole('switch', { name: 'Push to talk' });
 
+const touch = (handler, nativeEvent) =>
+  ptt().children[0].props[handler]({ nativeEvent });
+
 test.each([
   ['a D-pad or TalkBack', 'press'],
   ['VoiceOver', 'accessibilityTap']
@@ -44,9 +47,23 @@ test('nothing is announced while transmitting; it waits for the end', async () =
   expect(said.mock.calls).toEqual([['Message from 1998. QSY 2']]);
 });
 
+test('a palm that rests on the glass does not hold PTT down', async () => {
+  const { settle, advance } = await connected();
+  const lift = left =>
+    settle(() => {
+      touch('onResponderEnd', { touches: [{ identifier: left }] });
+      advance(500);
+    });
+  await settle(() => touch('onResponderGrant', { identifier: 0 }));
+  await lift(0);
+  expect(ptt()).toBeChecked();
+  await lift(1);
+  expect(ptt()).not.toBeChecked();
+});
+
 test('a held button that leaves the screen lets go', async () => {
   const { radio, settle, advance } = await connected();
-  await settle(() => ptt().children[0].props.onResponderGrant());
+  await settle(() => touch('onResponderGrant', { identifier: 0 }));
   expect(ptt()).toBeChecked();
 
   screen.unmount();

@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState.jsx';
 import { Field } from '../../components/Field.jsx';
 import { Heading } from '../../components/Heading.jsx';
 import { List } from '../../components/List.jsx';
-import { themed } from '../../components/theme.js';
+import { themed, useTheme } from '../../components/theme.js';
 
 const MOST_RESULTS = 100;
 
@@ -29,6 +29,7 @@ export const TargetList = ({
   ...listProps
 }) => {
   const navigation = useNavigation();
+  const { compact } = useTheme();
   const styles = useStyles();
   const [text, setText] = useState('');
   const query = useDeferredValue(text).trim();
@@ -100,6 +101,7 @@ export const TargetList = ({
           testID="search"
           enterKeyHint="search"
           maxLength={128}
+          maxFontSizeMultiplier={compact ? 1.15 : 1.5}
           value={text}
           onChangeText={setText}
         />

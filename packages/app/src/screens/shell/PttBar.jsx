@@ -46,6 +46,8 @@ export const PttBar = ({ brief, style }) => {
     <HoldControl
       accessibilityHint="A tap stops a transmission"
       testID="ptt-bar"
+      // On Android, whatever is accessible is also a stop for the D-pad.
+      accessible={tx}
       focusable={tx}
       tabIndex={tx ? 0 : -1}
       onDown={onDown}

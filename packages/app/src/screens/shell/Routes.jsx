@@ -24,7 +24,8 @@ const ROUTES = {
   Log: screens.LogScreen
 };
 
-const OPTIONS = { headerShown: false };
+// On iOS a thumb that drifts on PTT would otherwise start the back swipe.
+const OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 const NO_PAGE_TITLES = { enabled: false };
 
 // A call outlives the screens, and they come back to it.

@@ -42,7 +42,7 @@ export const LinkHealth = ({ account }) => {
 };
 
 const styles = StyleSheet.create({
-  table: { gap: 8 },
+  table: { padding: 3, gap: 8 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

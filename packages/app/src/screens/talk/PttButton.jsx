@@ -109,6 +109,7 @@ export const PttButton = () => {
         )}
         <Label
           strong
+          centred
           size={across < 180 ? 'body' : 'title'}
           colour={ink}
           maxFontSizeMultiplier={1.15}

@@ -16,7 +16,7 @@ const Figure = props => {
     <Label
       strong={!compact}
       size={compact ? 'caption' : 'note'}
-      maxFontSizeMultiplier={compact ? 1.15 : 0}
+      maxFontSizeMultiplier={compact ? 1.15 : 1.4}
       {...props}
     />
   );
@@ -85,7 +85,7 @@ export const StatusPanel = ({ account }) => {
       {CELLS.map(([title, Value]) => (
         <View key={title} style={styles.cell}>
           {!compact && (
-            <Label size="caption" colour="quiet">
+            <Label size="caption" colour="quiet" maxFontSizeMultiplier={1.4}>
               {title}
             </Label>
           )}

@@ -19,7 +19,8 @@ const MIC_WARNINGS = {
 
 const LiveMeter = () => <Meter level={useMeter('level')} />;
 
-const Activity = ({ over, receiving, replaying, ...label }) => {
+const Activity = ({ over, receiving, replaying }) => {
+  const { compact } = useTheme();
   const now = useNow();
   const seconds = useMeter('overSeconds');
   const warning = MIC_WARNINGS[useMeter('micWarning')];
@@ -31,15 +32,15 @@ const Activity = ({ over, receiving, replaying, ...label }) => {
       return joined('Receiving', talkgroupOf(over), clock(seconds));
     if (replaying) return 'Replaying';
     return joined(
-      'Last talker',
-      over && talkgroupOf(over),
+      (over && talkgroupOf(over)) || 'Last talker',
       over && age(over.at, now, ' ago')
     );
   };
 
   return (
     <Label
-      {...label}
+      numberOfLines={1}
+      maxFontSizeMultiplier={compact ? 1.15 : 1.4}
       size="caption"
       strong={Boolean(warning)}
       colour={warning ? 'alarm' : 'quiet'}
@@ -72,7 +73,6 @@ const PrivateCallButton = ({ talker }) => {
 export const TalkerPanel = ({ account }) => {
   const { heard } = useRadio();
   const navigation = useNavigation();
-  const { compact } = useTheme();
   const styles = useStyles();
   const nameOf = useTalkerName(account);
   const answered = useCall(call => call.answered);
@@ -83,10 +83,6 @@ export const TalkerPanel = ({ account }) => {
     account.usrpPeer === 'bridge' && !answered
       ? 'No reply yet'
       : 'Nothing heard yet';
-  const oneLine = {
-    numberOfLines: 1,
-    maxFontSizeMultiplier: compact ? 1.15 : 1.5
-  };
 
   return (
     <View style={styles.panel}>
@@ -97,13 +93,13 @@ export const TalkerPanel = ({ account }) => {
           style={styles.talker}
         >
           <Activity
-            {...oneLine}
             over={over}
             receiving={Boolean(current)}
             replaying={playing !== null}
           />
           <Label
-            {...oneLine}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.15}
             strong={Boolean(over)}
             size="display"
             colour={over ? 'text' : 'quiet'}
