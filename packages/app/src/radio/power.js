@@ -25,7 +25,8 @@ export const createPower = ({ device, session, stores }) => {
       });
       on = true;
     } catch {
-      if (!on) stop();
+      // A stop would also undo another start that is still under way.
+      if (!on && starting === 1) stop();
     }
     starting--;
     return on;

@@ -23,13 +23,15 @@ test('the lock screen shows the call, and its actions work', async () => {
   assert.deepEqual(await after('disconnect'), [undefined, false]);
 });
 
-test('digits sent as tones show as a transmission', async () => {
-  const { phone, radio, wait } = await lock('plain');
-  radio.sendDigits('*70');
+test('digits sent as tones show as a transmission, which Stop ends', async () => {
+  const { phone, radio, plain, wait } = await lock('plain');
+  const sending = radio.sendDigits('1234567890');
   await wait(200);
   assert.equal(phone.state().status.text, 'Transmitting');
-  await wait(1200);
+  phone.tapNotification('stop');
+  await wait(700);
   assert.equal(phone.state().status.text, 'Connected');
+  assert.deepEqual([plain.report().keyed, await sending], [false, false]);
 });
 
 test('pop-ups become notifications, and audio runs on through a reconnect', async () => {

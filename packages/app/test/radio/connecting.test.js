@@ -25,6 +25,26 @@ test('audio that will not start ends the call with the reason', async () => {
   );
 });
 
+test('a failed start of the audio does not undo the next', async t => {
+  const { radio, device, wait, reach } = await createRig();
+  let fail;
+  t.mock.method(
+    device.audio,
+    'start',
+    () => new Promise((_, reject) => (fail = reject)),
+    { times: 1 }
+  );
+  radio.call.connect('quick');
+  await wait();
+  const start = device.audio.start;
+  device.audio.start = options => {
+    fail(new Error('In use'));
+    return start(options);
+  };
+  radio.call.connect('quick');
+  await reach('connected', 1000);
+});
+
 for (const [connectOnOpen, selectedAccountId, callState] of [
   [false, 'quick', 'idle'],
   [true, 'deleted', 'idle'],

@@ -31,6 +31,7 @@
  *     sendText(body)
  *     requestNodeStatus()  These three resolve to true once delivered (USRP:
  *                          once sent), else to false. They never reject.
+ *     stopTones()          Optional: gives up digits that wait to go as sound.
  *     requestTalker()      Speech has begun: find out whose, if that is possible.
  *     sendTalkgroup(dialString, mode?), sendMode(mode)
  *                          Bridges only; they resolve like `sendDtmf`. A mode is

@@ -146,7 +146,10 @@ export const createSession = ({ net, now, play, transports }) => {
     press: transmitter.press,
     release: transmitter.release,
     latch: transmitter.latch,
-    stop: transmitter.stop,
+    stop() {
+      transmitter.stop();
+      link.transport()?.stopTones?.();
+    },
     forceUnkey: transmitter.forceUnkey,
     microphone: transmitter.microphone,
 

@@ -134,6 +134,8 @@ export const createUsrpTransport = ({ net, now }) => {
       return bridge ? bridge.dial(digits) : voice.sendTones(digits);
     },
 
+    stopTones: voice.stopTones,
+
     sendTalkgroup: async (dialString, mode) =>
       hasBridge() && bridge.tune(dialString, mode),
     sendMode: async mode => hasBridge() && bridge.changeMode(mode),

@@ -66,6 +66,7 @@ export const createVoiceSender = ({ now, send, onSendingTones }) => {
     isKeyed: () => keyed,
     isBusy,
     sendTones: tones.add,
+    stopTones: tones.clear,
 
     setKeyed(isKeyed) {
       keyed = isKeyed;
