@@ -25,6 +25,22 @@ test('on a clean link the sound comes through untouched', () => {
   assert.deepEqual(played, voice.slice(1, -1));
 });
 
+test('ticks that come four at a time do not disturb the sound', () => {
+  const playout = createPlayout();
+  const sound = new Int16Array(1000 * 160);
+  numbered(1000).forEach((frame, n) => {
+    const nowMs = 20 * (n | 3);
+    playout.push(20 * n, frame, nowMs);
+    if (n % 4 < 3) return;
+    for (let tick = n - 3; tick <= n; tick++) {
+      sound.set(playout.pull(nowMs), 160 * tick);
+    }
+  });
+  const settled = heardIn(sound).slice(100, -10);
+  const delays = settled.map(({ number, atMs }) => atMs - 20 * number);
+  assert.equal(new Set(delays).size, 1);
+});
+
 test('an over starts with a delay that suits the one before', () => {
   assert.ok(startingDelayAfter(send(voice)) < 30);
   const delayMs = startingDelayAfter(send(voice, { delay: jitterUpTo(200) }));

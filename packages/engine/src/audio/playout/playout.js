@@ -1,22 +1,11 @@
 import { createConcealer } from './concealer.js';
 import { createFrameQueue } from './frameQueue.js';
 import { createJitterMeter } from './jitterMeter.js';
-import { MOST_WARP, createSplicer } from './splicer.js';
+import { createPace } from './pace.js';
+import { createSplicer } from './splicer.js';
 import { createTimeline } from './timeline.js';
 import { createTrack, durationOf } from './track.js';
 import { FRAME_MS, FRAME_SAMPLES } from '../frames.js';
-
-// The jitter to allow for: at least this until it is known, and at most this.
-const ASSUMED_JITTER_MS = 60;
-const MOST_JITTER_MS = 500;
-
-// Delay further than this over the target is won back in about this time.
-const SLACK_MS = 30;
-const CATCH_UP_MS = 4000;
-
-// With less in hand than this share of what the link's usual jitter leaves, an
-// outage may have begun. Slowing the speech down then makes it last longer.
-const LOW_RESERVE = 0.8;
 
 const STATS_LIFE_MS = 10000;
 
@@ -32,6 +21,7 @@ const STATS_LIFE_MS = 10000;
 export const createPlayout = () => {
   const queue = createFrameQueue();
   const meter = createJitterMeter();
+  const pace = createPace(meter);
   const track = createTrack();
   const concealer = createConcealer(track);
   const splicer = createSplicer(track);
@@ -46,12 +36,6 @@ export const createPlayout = () => {
     return isQueued;
   });
 
-  const targetMs = () => {
-    const leastMs = meter.hasSettled() ? 0 : ASSUMED_JITTER_MS;
-    const jitterMs = Math.max(leastMs, meter.jitter().worstMs);
-    return Math.min(jitterMs, MOST_JITTER_MS) + FRAME_MS;
-  };
-
   // The sound in hand besides the next frame, and that frame's delay if it
   // were played now.
   const reserveMs = () =>
@@ -61,23 +45,17 @@ export const createPlayout = () => {
     return Math.max(startsAt - queue.next().dueAt, reserveMs());
   };
 
-  const warpAt = nowMs => {
-    const target = targetMs();
-    const excessMs = delayMs(nowMs) - target;
-    const lowMs = LOW_RESERVE * (target - meter.jitter().usualMs);
-    if (excessMs < 0 || reserveMs() < lowMs) return MOST_WARP;
-    if (excessMs <= SLACK_MS || track.waiting() < FRAME_SAMPLES) return 0;
-    return -Math.min(excessMs / CATCH_UP_MS, MOST_WARP);
-  };
+  const warpAt = nowMs => pace.warp(nowMs, delayMs(nowMs), reserveMs());
 
   const followsOn = () =>
     !queue.gapMs() && !queue.next().abrupt && !concealer.filledMs();
 
-  // A hole may shrink to half when we are behind.
+  // After a gap, a frame waits until it is due. When we are behind, that
+  // shortens the hole, but to no less than half or the time it takes to fade.
   const isReady = nowMs => {
     const gapMs = queue.gapMs();
     if (!gapMs) return true;
-    const isDue = delayMs(nowMs) >= targetMs() - FRAME_MS / 2;
+    const isDue = delayMs(nowMs) >= pace.targetMs() - FRAME_MS / 2;
     return isDue && (concealer.hasFaded() || concealer.filledMs() >= gapMs / 2);
   };
 
@@ -92,7 +70,7 @@ export const createPlayout = () => {
     }
   };
 
-  // A cut reaches back into the frame before it, which must still be unplayed.
+  // The splicer can only cut into a frame that is not yet needed.
   const needsCut = nowMs =>
     track.waiting() < 2 * FRAME_SAMPLES &&
     queue.next() &&
@@ -120,7 +98,9 @@ export const createPlayout = () => {
     stats() {
       const isRecent = idleMs < STATS_LIFE_MS;
       return {
-        delayMs: Math.round(concealer.hasFaded() ? targetMs() : playedDelayMs),
+        delayMs: Math.round(
+          concealer.hasFaded() ? pace.targetMs() : playedDelayMs
+        ),
         jitterMs: isRecent ? Math.round(meter.jitter().worstMs) : 0,
         lossPct: isRecent ? queue.lossPct() : 0
       };

@@ -75,7 +75,7 @@ export const createSplicer = track => {
   return {
     /**
      * Adds a frame that follows on from the track. `warp` is the share by which
-     * to lengthen the sound. A negative one needs a frame waiting on the track.
+     * to lengthen the sound, or shorten it if negative.
      */
     add(samples, warp) {
       const energy = energyOf(samples);
@@ -87,7 +87,8 @@ export const createSplicer = track => {
       const earned = FRAME_SAMPLES * Math.abs(warp || MOST_WARP);
       allowance = Math.min(allowance + earned, FRAME_SAMPLES);
       track.append(samples);
-      if (!warp) return;
+      // A cut reaches back into the frame before, which must still be waiting.
+      if (!warp || (warp < 0 && track.waiting() < 2 * FRAME_SAMPLES)) return;
       const kind = warp < 0 ? CUT : REPEAT;
       const length = lengthInPause(kind) || lengthInSpeech(kind, softer);
       if (length) splice(kind, samples, length);
