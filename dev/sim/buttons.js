@@ -46,7 +46,8 @@ export const createButtons = ({ rig, operator, facts }) => {
   };
 
   const forget = source => {
-    if (held.delete(source) && source === 'hardware') hardwareAt = world.now();
+    if (!held.delete(source)) return;
+    if (source === 'hardware') hardwareAt = world.now();
     operator.release(source);
   };
 
@@ -71,11 +72,15 @@ export const createButtons = ({ rig, operator, facts }) => {
       // So soon after the last, a press may be taken for its echo and ignored.
       const isClear = source !== 'hardware' || isHardwareQuiet();
       const mustKey = meansTalk && isClear && !held.has(source);
+      const isSure =
+        mustKey ||
+        !state('call').tx ||
+        (isClear && (meansStop || operator.isHolding()));
 
       if (source === 'hardware') wasClear = isClear;
-      if (meansStop && isClear) operator.stop();
-      const surelyHolds = !latches && (mustKey || !state('call').tx);
-      if (meansTalk) operator.talk(surelyHolds ? source : null);
+      if (!isSure) operator.doubt();
+      if (meansStop && isSure) operator.stop();
+      if (meansTalk) operator.talk(isSure && !latches ? source : null);
       if (isClear || !held.has(source)) held.set(source, control);
       report(control, true);
       assert.ok(!mustKey || state('call').tx, 'A press did not key');
@@ -97,7 +102,9 @@ export const createButtons = ({ rig, operator, facts }) => {
     /** The handset says again that its key is down. */
     repeat() {
       phone.pressKey(state('settings').hwKeyCode, true, true);
-      if (held.has('hardware') && wasClear) report(held.get('hardware'), true);
+      if (!held.has('hardware') || !wasClear) return;
+      if (state('settings').pttMode === 'toggle') operator.doubt();
+      report(held.get('hardware'), true);
     },
 
     /** A press that is over is reported once more, by another path. */

@@ -30,11 +30,15 @@ export const createOperator = ({ now, screen }) => {
     lastWords = LAST_WORDS;
   };
 
+  /** The over may have been stopped, so no button is known to hold it. */
+  const doubt = () => holders?.clear();
+
   return {
     stop,
+    doubt,
     overLevel,
     presses: () => presses,
-    isTalking: () => holders !== null,
+    isHolding: () => holders?.size > 0,
     mayTransmit: () => holders !== null || now() <= tailUntil,
     keyedForMs: () => now() - keyedAt,
 
@@ -49,7 +53,7 @@ export const createOperator = ({ now, screen }) => {
       if (holder) holders.add(holder);
     },
 
-    release: source => holders?.has(source) && stop(),
+    release: source => (holders?.has(source) ? stop() : doubt()),
 
     /** The over is at an end, with no tail, until the next press. */
     cutOff() {

@@ -26,7 +26,7 @@ test('audio that will not start ends the call with the reason', async () => {
 });
 
 test('a failed start of the audio does not undo the next', async t => {
-  const { radio, device, wait, reach } = await createRig();
+  const { radio, device, phone, wait } = await createRig();
   let fail;
   t.mock.method(
     device.audio,
@@ -37,12 +37,13 @@ test('a failed start of the audio does not undo the next', async t => {
   radio.call.connect('quick');
   await wait();
   const start = device.audio.start;
-  device.audio.start = options => {
+  device.audio.start = async options => {
+    await start(options);
     fail(new Error('In use'));
-    return start(options);
+    await wait();
   };
-  radio.call.connect('quick');
-  await reach('connected', 1000);
+  await radio.call.connect('quick');
+  assert.ok(phone.state().running);
 });
 
 for (const [connectOnOpen, selectedAccountId, callState] of [
