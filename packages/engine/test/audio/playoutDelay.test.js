@@ -25,6 +25,16 @@ test('on a clean link the sound comes through untouched', () => {
   assert.deepEqual(played, voice.slice(1, -1));
 });
 
+test('frames that come between ticks are untouched too', () => {
+  const { sound } = play([
+    ...send(voice.slice(0, 60)),
+    ...send(numbered(100), { startMs: 5008 })
+  ]);
+  const heard = heardIn(sound.subarray(5000 * 8)).slice(1, 90);
+  const delays = heard.map(({ number, atMs }) => atMs - 20 * number);
+  assert.deepEqual([...new Set(delays)], [40]);
+});
+
 test('ticks that come four at a time do not disturb the sound', () => {
   const playout = createPlayout();
   const sound = new Int16Array(1000 * 160);

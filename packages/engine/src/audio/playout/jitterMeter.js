@@ -8,7 +8,7 @@ const AGEING = 0.85;
 
 // The share of those seconds in which some frame came later than each figure.
 const SHARE_OVER_WORST = 0.06;
-const SHARE_OVER_USUAL = 0.75;
+const SHARE_OVER_USUAL = 0.7;
 
 const summarise = peaks => {
   const seconds = peaks

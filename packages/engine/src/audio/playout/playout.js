@@ -2,9 +2,11 @@ import { createConcealer } from './concealer.js';
 import { createFrameQueue } from './frameQueue.js';
 import { createJitterMeter } from './jitterMeter.js';
 import { createPace } from './pace.js';
+import { createPause, isQuiet } from './pause.js';
 import { createSplicer } from './splicer.js';
 import { createTimeline } from './timeline.js';
 import { createTrack, durationOf } from './track.js';
+import { energyOf } from '../correlation.js';
 import { FRAME_MS, FRAME_SAMPLES } from '../frames.js';
 
 const STATS_LIFE_MS = 10000;
@@ -24,7 +26,8 @@ export const createPlayout = () => {
   const pace = createPace(meter);
   const track = createTrack();
   const concealer = createConcealer(track);
-  const splicer = createSplicer(track);
+  const pause = createPause();
+  const splicer = createSplicer(track, pause);
   let playedDelayMs = 0;
   let idleMs = 0;
 
@@ -50,12 +53,20 @@ export const createPlayout = () => {
   const followsOn = () =>
     !queue.gapMs() && !queue.next().abrupt && !concealer.filledMs();
 
+  // With little in hand, a word waits for as long as the pause before it can be
+  // carried on. That is better than a break in the middle of the word.
+  const holdsWord = () =>
+    !concealer.hasFaded() &&
+    pause.canGrow(concealer.filledMs() / FRAME_MS + 1) &&
+    pace.isLow(reserveMs()) &&
+    !isQuiet(energyOf(queue.next().samples));
+
   // After a gap, a frame waits until it is due. When we are behind, that
   // shortens the hole, but to no less than half or the time it takes to fade.
   const isReady = nowMs => {
     const gapMs = queue.gapMs();
-    if (!gapMs) return true;
-    const isDue = delayMs(nowMs) >= pace.targetMs() - FRAME_MS / 2;
+    if (!gapMs) return !holdsWord();
+    const isDue = pace.isDue(delayMs(nowMs));
     return isDue && (concealer.hasFaded() || concealer.filledMs() >= gapMs / 2);
   };
 

@@ -6,15 +6,14 @@ import { FRAME_SAMPLES } from '../frames.js';
 /** Speech is never made longer or shorter by more than this share. */
 export const MOST_WARP = 0.24;
 
-// A pause is 100 ms under -45 dBFS. Anything shorter is part of a word.
-const QUIET_ENERGY = FRAME_SAMPLES * 180 ** 2;
-const PAUSE_FRAMES = 5;
+// A smaller change is in no hurry, so it waits for a pause.
+const LEAST_WARP = 0.035;
 
 // A cut blends two periods into one, so they must be more alike than for a
 // repeat, which keeps both. A hiss can lose a sliver, but would buzz if that
-// were repeated. A pause may be halved, or doubled.
-const CUT = { hiss: SHORTEST_PERIOD, mismatch: 0.35, pauseShare: 0.5 };
-const REPEAT = { hiss: 0, mismatch: 1, pauseShare: 1 };
+// were repeated.
+const CUT = { hiss: SHORTEST_PERIOD, mismatch: 0.35 };
+const REPEAT = { hiss: 0, mismatch: 1 };
 
 const mismatchAround = (sound, seam, period) => {
   let total = 0;
@@ -29,26 +28,20 @@ const mismatchAround = (sound, seam, period) => {
  * Changes the pace of speech but not its pitch, by cutting or repeating one
  * pitch period (in a pause, one frame) at the seam between two frames.
  */
-export const createSplicer = track => {
+export const createSplicer = (track, pause) => {
   let allowance = 0;
   let lastEnergy = 0;
-  let quietFrames = 0;
-  let pauseSplices = 0;
 
-  const endPause = () => {
-    quietFrames = 0;
-    pauseSplices = 0;
-  };
-
-  const lengthInPause = ({ pauseShare }) => {
-    if (quietFrames < PAUSE_FRAMES) return 0;
-    if (pauseSplices + 1 > quietFrames * pauseShare) return 0;
-    pauseSplices++;
+  const lengthInPause = warp => {
+    const frames = Math.sign(warp);
+    if (!pause.canGrow(frames)) return 0;
+    pause.grow(frames);
     return FRAME_SAMPLES;
   };
 
-  const lengthInSpeech = ({ hiss, mismatch }, energy) => {
-    if (allowance < PITCH_WINDOW) return 0;
+  const lengthInSpeech = (warp, energy) => {
+    if (Math.abs(warp) < LEAST_WARP || allowance < PITCH_WINDOW) return 0;
+    const { hiss, mismatch } = warp < 0 ? CUT : REPEAT;
     const sound = track.sound();
     const seam = sound.length - FRAME_SAMPLES;
     const period = findPeriod(sound.subarray(0, seam + PITCH_WINDOW)) ?? hiss;
@@ -58,10 +51,10 @@ export const createSplicer = track => {
     return period;
   };
 
-  const splice = (kind, samples, length) => {
+  const splice = (warp, samples, length) => {
     const before = track.sound().slice(-FRAME_SAMPLES - length, -FRAME_SAMPLES);
     const after = samples.subarray(0, length);
-    if (kind === CUT) {
+    if (warp < 0) {
       track.rewind(FRAME_SAMPLES + length);
       track.append(crossfade(before, after));
       track.append(samples.subarray(length));
@@ -81,23 +74,21 @@ export const createSplicer = track => {
       const energy = energyOf(samples);
       const softer = Math.min(energy, lastEnergy);
       lastEnergy = energy;
-      if (energy < QUIET_ENERGY) quietFrames++;
-      else endPause();
+      pause.hear(energy);
 
       const earned = FRAME_SAMPLES * Math.abs(warp || MOST_WARP);
       allowance = Math.min(allowance + earned, FRAME_SAMPLES);
       track.append(samples);
       // A cut reaches back into the frame before, which must still be waiting.
       if (!warp || (warp < 0 && track.waiting() < 2 * FRAME_SAMPLES)) return;
-      const kind = warp < 0 ? CUT : REPEAT;
-      const length = lengthInPause(kind) || lengthInSpeech(kind, softer);
-      if (length) splice(kind, samples, length);
+      const length = lengthInPause(warp) || lengthInSpeech(warp, softer);
+      if (length) splice(warp, samples, length);
     },
 
     /** After a hole, the sound gets a moment to settle. */
     reset() {
       allowance = 0;
-      endPause();
+      pause.end();
     }
   };
 };
