@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Control } from './Control.jsx';
@@ -8,7 +9,7 @@ const ROWS = ['123A', '456B', '789C', '*0#D'];
 const SPOKEN = { '*': 'Star', '#': 'Hash' };
 
 /** The sixteen DTMF keys. */
-export const KeyGrid = ({ onKey }) => {
+export const KeyGrid = memo(({ onKey }) => {
   const styles = useStyles();
   return ROWS.map(row => (
     <View key={row} style={styles.row}>
@@ -27,7 +28,7 @@ export const KeyGrid = ({ onKey }) => {
       ))}
     </View>
   ));
-};
+});
 
 const useStyles = themed(({ target }) => ({
   row: { flexGrow: 1, flexDirection: 'row', minHeight: target },

@@ -22,11 +22,13 @@ export const showStory = async args => {
     </Profiler>
   );
 
-  const settle = (change = () => {}) =>
-    act(async () => {
-      change();
-      await jest.advanceTimersByTimeAsync(50);
-    });
+  const settle = async change => {
+    await act(async () => change?.());
+    // A screen is drawn over a few frames.
+    for (let frame = 0; frame < 3; frame++) {
+      await act(() => jest.advanceTimersByTimeAsync(17));
+    }
+  };
   await settle();
 
   const actor = {

@@ -42,6 +42,8 @@ export const MacroStrip = () => {
       <Heading title="Macros" action={edit} />
       <FlatList
         horizontal
+        initialNumToRender={5}
+        windowSize={3}
         data={macros}
         renderItem={renderChip}
         showsHorizontalScrollIndicator={false}

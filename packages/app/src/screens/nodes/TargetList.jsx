@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import uniqBy from 'lodash/uniqBy.js';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState.jsx';
@@ -8,6 +8,7 @@ import { Field } from '../../components/Field.jsx';
 import { Heading } from '../../components/Heading.jsx';
 import { List } from '../../components/List.jsx';
 import { themed, useTheme } from '../../components/theme.js';
+import { useAfterFrame } from '../../components/useAfterFrame.js';
 
 const MOST_RESULTS = 100;
 
@@ -32,7 +33,7 @@ export const TargetList = ({
   const { compact } = useTheme();
   const styles = useStyles();
   const [text, setText] = useState('');
-  const query = useDeferredValue(text).trim();
+  const query = useAfterFrame(text).trim();
   const found = useMemo(
     () =>
       query ? imported.flatMap(each => each.search(query, MOST_RESULTS)) : [],

@@ -7,20 +7,19 @@ import {
   useRadio,
   useReport,
   useSelectedAccount,
+  useSetting,
   useWatch
 } from '../useRadio.js';
 
 export const SettingsList = () => {
-  const radio = useRadio();
+  const background = useSetting('background');
   const rows = settingRows({
-    radio,
-    settings: useWatch('settings'),
+    radio: useRadio(),
     account: useSelectedAccount(),
-    notificationsDenied: useWatch(
+    isStatusHidden: useWatch(
       'phone',
-      phone => phone.permissions.notifications === false
+      phone => background && phone.permissions.notifications === false
     ),
-    showUnbuilt: radio.comingSoon,
     go: useNavigation().navigate,
     report: useReport()
   });

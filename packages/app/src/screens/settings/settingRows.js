@@ -1,3 +1,4 @@
+import { SettingRow } from './SettingRow.jsx';
 import { Banner } from '../../components/Banner.jsx';
 import { ChoiceRow } from '../../components/ChoiceRow.jsx';
 import { Heading } from '../../components/Heading.jsx';
@@ -11,60 +12,36 @@ const UNBUILT = ['Headset button as PTT', 'Web portal login'];
 const optionsOf = titles =>
   Object.entries(titles).map(([value, title]) => ({ value, title }));
 
-/** Settings as a table: each row is the component that draws it and its props. */
-export const settingRows = ({
-  radio,
-  settings,
-  account,
-  notificationsDenied,
-  showUnbuilt,
-  go,
-  report
-}) => {
-  const bound = name => ({
-    testID: name,
-    value: settings[name],
-    onChange: value => radio.changeSettings({ [name]: value })
+const heading = title => [Heading, { title }];
+const link = (title, detail, onPress) => [LinkRow, { title, detail, onPress }];
+const setting = (As, name, title, detail, more) => [
+  SettingRow,
+  { As, name, title, detail, ...more }
+];
+const toggle = (...row) => setting(ToggleRow, ...row);
+const tone = (part, title, detail) => toggle('tones', title, detail, { part });
+const choice = (name, title, detail, titles, dropdown) =>
+  setting(ChoiceRow, name, title, detail, {
+    dropdown,
+    options: optionsOf(titles)
   });
 
-  const heading = title => [Heading, { title }];
-  const link = (title, detail, onPress) => [
-    LinkRow,
-    { title, detail, onPress }
-  ];
-  const toggle = (name, title, detail) => [
-    ToggleRow,
-    { title, detail, ...bound(name) }
-  ];
-  const choice = (name, title, detail, titles, dropdown) => [
-    ChoiceRow,
-    { title, detail, dropdown, options: optionsOf(titles), ...bound(name) }
-  ];
-  const tone = (kind, title, detail) => [
-    ToggleRow,
-    {
-      title,
-      detail,
-      value: settings.tones[kind],
-      onChange: on =>
-        radio.changeSettings({ tones: { ...settings.tones, [kind]: on } })
-    }
-  ];
-
-  return [
+/** Settings as a table: each row is the component that draws it and its props. */
+export const settingRows = ({ radio, account, isStatusHidden, go, report }) =>
+  [
     heading('Push to talk'),
-    [
+    setting(
       SliderRow,
+      'pttTimeoutSec',
+      'Transmit timeout',
+      'Warns 10 s before. 0 turns it off.',
       {
-        title: 'Transmit timeout',
-        detail: 'Warns 10 s before. 0 turns it off.',
         min: 0,
         max: 600,
         step: 5,
-        format: seconds => (seconds ? `${seconds} s` : 'Off'),
-        ...bound('pttTimeoutSec')
+        format: seconds => (seconds ? `${seconds} s` : 'Off')
       }
-    ],
+    ),
     choice('pttMode', 'Button', 'Hold, or tap on and off', {
       hold: 'Hold',
       toggle: 'Toggle'
@@ -122,19 +99,18 @@ export const settingRows = ({
       'Keep running in background',
       'When off, leaving the app disconnects'
     ),
-    settings.background &&
-      notificationsDenied && [
-        Banner,
-        {
-          icon: 'bell-off',
-          title: 'Lock screen status is hidden',
-          text: 'Notifications are not allowed.',
-          action: {
-            title: 'Open settings',
-            onPress: () => radio.openSettings('app')
-          }
+    isStatusHidden && [
+      Banner,
+      {
+        icon: 'bell-off',
+        title: 'Lock screen status is hidden',
+        text: 'Notifications are not allowed.',
+        action: {
+          title: 'Open settings',
+          onPress: () => radio.openSettings('app')
         }
-      ],
+      }
+    ],
     radio.hardware &&
       link('Battery settings', 'If calls drop with the screen off', () =>
         radio.openSettings('battery')
@@ -160,8 +136,7 @@ export const settingRows = ({
       go('Log')
     ),
 
-    ...(showUnbuilt
+    ...(radio.comingSoon
       ? UNBUILT.map(title => [Row, { title, detail: 'Coming soon' }])
       : [])
   ].filter(Boolean);
-};

@@ -6,6 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { PttBar } from './PttBar.jsx';
 import { TitleBar } from '../../components/TitleBar.jsx';
 import { themed, useTheme } from '../../components/theme.js';
+import { useAfterFrame } from '../../components/useAfterFrame.js';
 import { useWatch } from '../useRadio.js';
 
 // Nothing but a keyboard takes this much of the window.
@@ -37,6 +38,8 @@ export const Page = ({
   const navigation = useNavigation();
   const { layout } = useTheme();
   const styles = useStyles();
+  // The title bar is drawn first, so that the tap that led here has its answer.
+  const isDue = useAfterFrame(true, false);
   const [typing, setTyping] = useState(false);
   const hasTitleBar = !topless && (layout === 'portrait' || !typing);
 
@@ -62,10 +65,10 @@ export const Page = ({
               {top}
             </TitleBar>
           )}
-          <View style={styles.fill}>{children}</View>
+          <View style={styles.fill}>{isDue && children}</View>
           {!ownPtt && <SlimPtt onlyKeyed={typing} />}
         </View>
-        {!typing && tabs}
+        {isDue && !typing && tabs}
       </SafeAreaView>
     </KeyboardAvoidingView>
   );

@@ -30,7 +30,7 @@ export const PttBar = ({ brief, style }) => {
   const timer = useRef(null);
 
   const onDown = () => {
-    if (tx) ptt.stop();
+    if (tx || sendingTones) ptt.stop();
     else timer.current = setTimeout(() => ptt.down('bar'), HOLD_MS);
   };
 

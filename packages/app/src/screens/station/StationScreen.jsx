@@ -1,9 +1,11 @@
 import { usePreventRemove } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 
 import { StationHeader } from './StationHeader.jsx';
 import { TabStrip } from '../../components/TabStrip.jsx';
 import { useAnnouncement } from '../../components/announcements.js';
 import { useTheme } from '../../components/theme.js';
+import { useAfterFrame } from '../../components/useAfterFrame.js';
 import { callLabel } from '../../radio/wording.js';
 import { isBridge } from '../accountLook.js';
 import { KeypadScreen } from '../keypad/KeypadScreen.jsx';
@@ -43,7 +45,7 @@ const tabsFor = (account, hasUnread) => [
 ];
 
 /** The selected account's five tabs, which share one route. */
-export const StationScreen = ({ navigation, route }) => {
+export const StationScreen = ({ route }) => {
   const account = useSelectedAccount();
   const { layout } = useTheme();
   const hasUnread = useWatch('messages', ({ items }) =>
@@ -53,24 +55,25 @@ export const StationScreen = ({ navigation, route }) => {
     useCall(call => call.callState !== 'idle' && callLabel(call))
   );
 
-  const tab = route.params?.tab ?? 'talk';
-  const select = name => navigation.setParams({ tab: name });
-  usePreventRemove(tab !== 'talk', () => select('talk'));
+  const [chosen, choose] = useState(route.params?.tab ?? 'talk');
+  // The strip answers a tap at once, and the tab follows when it is drawn.
+  const tab = useAfterFrame(chosen);
+  usePreventRemove(tab !== 'talk', () => choose('talk'));
 
   const tabs = tabsFor(account, hasUnread);
   const { Body } = tabs.find(({ name }) => name === tab);
+  const body = useMemo(() => <Body account={account} />, [Body, account]);
+  const top = useMemo(() => <StationHeader account={account} />, [account]);
   const isCompactKeypad = tab === 'keypad' && layout === 'compact';
 
   return (
     <Page
-      {...(tab === 'settings'
-        ? { title: 'Settings' }
-        : { top: <StationHeader account={account} /> })}
+      {...(tab === 'settings' ? { title: 'Settings' } : { top })}
       topless={isCompactKeypad}
       ownPtt={tab === 'talk' || isCompactKeypad}
-      tabs={<TabStrip tabs={tabs} current={tab} onSelect={select} />}
+      tabs={<TabStrip tabs={tabs} current={chosen} onSelect={choose} />}
     >
-      <Body account={account} />
+      {body}
     </Page>
   );
 };

@@ -65,8 +65,8 @@ export const PttButton = () => {
   const { colours, compact, wide } = useTheme();
   const styles = useStyles();
   const mode = useSetting('pttMode');
-  const { tx, latched, title, fill, ink } = useCall(call => ({
-    tx: call.tx,
+  const { onAir, latched, title, fill, ink } = useCall(call => ({
+    onAir: call.tx || call.sendingTones,
     latched: call.txLatched,
     ...faceOf(call, mode)
   }));
@@ -92,11 +92,11 @@ export const PttButton = () => {
     <HoldControl
       role="switch"
       label="Push to talk"
-      aria-checked={tx}
+      aria-checked={onAir}
       testID="ptt"
       onDown={() => ptt.down('screen')}
       onUp={() => ptt.up('screen')}
-      onActivate={() => (tx ? ptt.stop() : ptt.latch('screen'))}
+      onActivate={() => (onAir ? ptt.stop() : ptt.latch('screen'))}
       style={[shape, { backgroundColor: colours[fill] }]}
     >
       <View aria-hidden style={styles.face}>
