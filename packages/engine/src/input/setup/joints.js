@@ -27,7 +27,11 @@ const JOINTS = [
   [/^ (?=\S+$)/, {}, { takes: 'lastWord' }],
   [/^$/, {}, AS_IN_A_FORM],
   [/^ ?/, {}]
-];
+].map(([shape, anywhere, atOpening = anywhere]) => ({
+  shape,
+  anywhere,
+  atOpening
+}));
 
 /**
  * Reads what joins a label to its value, which tells how far to trust the label.
@@ -38,10 +42,12 @@ const JOINTS = [
 export const readJoint = (text, opensLine) => {
   const [qualifier] = QUALIFIER.exec(text);
   const rest = text.slice(qualifier.length);
-  const [shape, anywhere, atOpening] = JOINTS.find(([each]) => each.test(rest));
+  const joint = JOINTS.find(({ shape }) => shape.test(rest));
+  const { sure, takes } = opensLine ? joint.atOpening : joint.anywhere;
   return {
-    ...((opensLine && atOpening) || anywhere),
+    sure,
+    takes,
     qualifier,
-    length: qualifier.length + shape.exec(rest)[0].length
+    length: qualifier.length + joint.shape.exec(rest)[0].length
   };
 };

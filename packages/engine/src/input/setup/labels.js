@@ -25,6 +25,8 @@ const LABELS = [
   ['protocol', 'protocol']
 ].map(([field, words]) => [field, words.replace(/ /g, '[ _-]?')]);
 
+export const LABELLED_FIELDS = LABELS.length;
+
 const ANY_LABEL = `(?:(?:iax2?|usrp|asl)[ _-]?)?(?:${LABELS.map(([, words]) => `(${words})`).join('|')})`;
 
 const WHOLE_LABEL = new RegExp(

@@ -17,13 +17,12 @@ const ANOTHER_SERVICE =
 const IN_A_WEB_ADDRESS = /:\/\/\S*$/;
 
 const startsWithLabel = line => {
+  if (fieldLabelled(line) || /^[a-z ]+:(?: |$)/i.test(line)) return true;
   const label = nextLabel(line.slice(0, BEFORE));
   return (
-    fieldLabelled(line) ||
-    /^[a-z ]+:(?: |$)/i.test(line) ||
-    (label &&
-      LINE_OPENING.test(line.slice(0, label.start)) &&
-      /^[*\s:=]/.test(line.slice(label.end)))
+    label &&
+    LINE_OPENING.test(line.slice(0, label.start)) &&
+    /^[*\s:=]/.test(line.slice(label.end))
   );
 };
 
@@ -49,17 +48,13 @@ const readMention = (line, { field, start, end }, lineBelow) => {
     ? readBelow(field, lineBelow, takes)
     : readValue(field, after.slice(length), takes);
   if (!read) return null;
-  const foreign = [before, qualifier].some(words =>
-    ANOTHER_SERVICE.test(words)
-  );
-  return {
-    ...read,
+  return Object.assign(read, {
     field,
     isBelow,
     sure,
-    foreign,
+    foreign: ANOTHER_SERVICE.test(before) || ANOTHER_SERVICE.test(qualifier),
     end: end + length + read.length
-  };
+  });
 };
 
 const mentionsIn = (line, lineBelow) => {
@@ -96,6 +91,6 @@ export const findMentions = prose => {
     const mentions =
       readTableRow(line) ?? mentionsIn(line, lines[at + 1]?.text ?? '');
     taken = mentions.find(({ isBelow }) => isBelow)?.length ?? 0;
-    return mentions.map(mention => ({ ...mention, paragraph }));
+    return mentions.map(mention => Object.assign(mention, { paragraph }));
   });
 };

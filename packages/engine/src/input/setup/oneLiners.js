@@ -39,6 +39,9 @@ const readRxChannel = (host, port, usrpRxPort = port) =>
     "To be the node's radio instead, swap the two ports and choose plain audio; the line in rpt.conf must then name this phone's address."
   );
 
+// Every form holds one of these, which spares most lines the forms themselves.
+const MAY_HOLD_A_FORM = /@|iax|usrp/i;
+
 const FORMS = [
   [
     /^register\s*=>?\s*[^\s@]+@.*/gi,
@@ -81,6 +84,8 @@ export const takeOneLiners = lines => {
       if (result) found.push(result);
       return result ? '' : whole;
     });
-  const rest = lines.map(line => line && FORMS.reduce(take, line));
+  const rest = lines.map(line =>
+    MAY_HOLD_A_FORM.test(line) ? FORMS.reduce(take, line) : line
+  );
   return { found, rest };
 };

@@ -1,10 +1,11 @@
-import { fieldLabelled, nextLabel } from './labels.js';
+import { LABELLED_FIELDS, fieldLabelled, nextLabel } from './labels.js';
 import { quotedAtStart } from './values.js';
 import { tidy } from '../text.js';
 
 const LONGEST_ROW = 1000;
 const UNQUOTED_COMMA = /,(?=(?:[^"]*"[^"]*")*[^"]*$)/;
 const DIVIDERS = ['|', '\t', ';', UNQUOTED_COMMA, / {2,}/, ' '];
+const ANY_DIVIDER = /[|\t;, ]/;
 const RULED_LINE = /^[\s|+:=,;─-]*$/;
 const HOLDS_A_VALUE = /\d{3}|\.\w/;
 
@@ -14,17 +15,20 @@ const SLASHED = /^([\w /&]+):(.+)$/;
 const cellsOf = (line, divider) => line.split(divider).map(tidy);
 
 // Most cells of a heading are labels; all of them, if only a space divides them.
-const tableHeadedBy = (line, dividers) =>
-  dividers
-    .map(divider => {
-      const cells = cellsOf(line, divider);
-      const fields = cells.map(fieldLabelled);
-      const known = new Set(fields.filter(Boolean)).size;
-      const filled = cells.filter(Boolean).length;
-      const needed = divider === ' ' ? filled : Math.floor(filled / 2) + 1;
-      return known >= Math.max(2, needed) && { divider, fields };
-    })
-    .find(Boolean);
+const tableDividedBy = (line, divider) => {
+  const cells = cellsOf(line, divider);
+  const filled = cells.filter(Boolean).length;
+  const needed = divider === ' ' ? filled : Math.floor(filled / 2) + 1;
+  if (needed < 2 || needed > LABELLED_FIELDS) return null;
+  const fields = cells.map(cell => cell && fieldLabelled(cell));
+  return new Set(fields.filter(Boolean)).size >= needed && { divider, fields };
+};
+
+const tableHeadedBy = line =>
+  ANY_DIVIDER.test(line) &&
+  !HOLDS_A_VALUE.test(line) &&
+  nextLabel(line) &&
+  DIVIDERS.map(divider => tableDividedBy(line, divider)).find(Boolean);
 
 const readRow = (line, { divider, fields }) => {
   const cells = cellsOf(line, divider);
@@ -44,9 +48,10 @@ const readRow = (line, { divider, fields }) => {
 };
 
 const readSlashed = line => {
-  const [, labels, values] = SLASHED.exec(line) ?? [];
-  const table =
-    labels && tableHeadedBy(labels.replace(/ and |&/gi, '/'), ['/']);
+  const match = SLASHED.exec(line);
+  if (!match) return null;
+  const [, labels, values] = match;
+  const table = tableDividedBy(labels.replace(/ and |&/gi, '/'), '/');
   return table ? readRow(values, table) : null;
 };
 
@@ -61,8 +66,7 @@ export const createTableReader = () => {
     if (RULED_LINE.test(line)) return [];
     const row = table && readRow(line, table);
     if (row) return row;
-    const mayHeadOne = !HOLDS_A_VALUE.test(line) && nextLabel(line);
-    table = mayHeadOne && tableHeadedBy(line, DIVIDERS);
+    table = tableHeadedBy(line);
     return table ? [] : readSlashed(line);
   };
 };

@@ -53,13 +53,20 @@ const isLogin = (text, takes) => {
   return endsAtNextField || (takes === 'lastWord' && CLAUSE_END.test(rest));
 };
 
-const beforeNextField = (text, from = 1) => {
-  const label = nextLabel(text, from);
-  if (!label) return text;
-  const hasValue = /^(?: ?[:=#]| - | \d{4})/.test(text.slice(label.end));
-  return hasValue && /\s/.test(text[label.start])
-    ? text.slice(0, label.start)
-    : beforeNextField(text, label.end);
+const opensField = (text, { start, end }) =>
+  /\s/.test(text[start]) && /^(?: ?[:=#]| - | \d{4})/.test(text.slice(end));
+
+const beforeNextField = text => {
+  let label = nextLabel(text, 1);
+  while (label && !opensField(text, label)) label = nextLabel(text, label.end);
+  return label ? text.slice(0, label.start) : text;
+};
+
+// A label that opens no field is a word itself, so the first label settles it.
+const hasWordsBeforeNextField = text => {
+  const label = nextLabel(text);
+  const end = label && opensField(text, label) ? label.start : text.length;
+  return /\w/.test(text.slice(0, end));
 };
 
 // On a line of its own a value may hold spaces. In a sentence it is one word.
@@ -116,7 +123,7 @@ const doubtAbout = (field, value, rest) => {
   if (value.includes(' ')) {
     return `The ${name} was read with spaces in it. Check where it ends.`;
   }
-  return !CLAUSE_END.test(rest) && /\w/.test(beforeNextField(rest, 0))
+  return !CLAUSE_END.test(rest) && hasWordsBeforeNextField(rest)
     ? `More text follows the ${name} on its line. Check where it ends.`
     : undefined;
 };
