@@ -1,4 +1,5 @@
 import { TRANSPORTS } from './transports.js';
+import { isLoginFault } from '../iax2/faults.js';
 
 const LONGEST_RETRY_S = 60;
 const OTHER_CODEC = { ulaw: 'gsm', gsm: 'ulaw' };
@@ -82,6 +83,10 @@ export const createLink = ({ net, now, events, transports = TRANSPORTS }) => {
   };
 
   const lose = fault => {
+    // A refused login reads the same on a reconnect that no longer registers.
+    if (!call.register && isLoginFault(fault) && regState !== 'failed') {
+      setRegistration({ state: 'failed', fault });
+    }
     const isMistyped = fault.code === 'nameNotFound' && !call.wasUp;
     if (fault.code === 'codec' && call.codec === call.account.codec) {
       attempt.over = true;

@@ -138,3 +138,13 @@ test('on a plain link, a new call frees a node that the last left keyed', async 
   assert.ok(wire.length > 0);
   assert.deepEqual(voice(), []);
 });
+
+test('a login refused on a reconnect reads as a failed registration', async () => {
+  const { node, reach, seen, states } = await connectSession('radio');
+  node.options.rejectLogins = true;
+  node.dropCalls();
+  await reach('ended');
+  assert.ok(states('registration').includes('notNeeded'));
+  assert.equal(seen.registration.at(-1).state, 'failed');
+  assert.equal(seen.registration.at(-1).fault.code, 'login');
+});
