@@ -66,11 +66,7 @@ export const createStandInDevice = ({
     net,
     secrets,
     on: (event, listener) => toApp.on(event, listener),
-    storage: {
-      getItem: storage.get,
-      setItem: storage.set,
-      removeItem: storage.remove
-    },
+    storage: { getItem: storage.get, setItem: storage.set },
     files: {
       read: files.get,
       write: files.set,

@@ -1,16 +1,9 @@
-import {
-  FRAME_MS,
-  FRAME_SAMPLES,
-  renderNotes,
-  toFrames
-} from '@fullquiet/engine';
+import { FRAME_MS, SILENCE, renderNotes, toFrames } from '@fullquiet/engine';
 
 import { createPlayback } from '../sound/playback.js';
 
 const PARROT_DELAY_MS = 500;
 const PARROT_FRAMES = 180000 / FRAME_MS;
-
-const SILENCE = [new Int16Array(FRAME_SAMPLES)];
 
 // Silence, the stock courtesy tone, and silence until the transmitter drops.
 const TAIL = toFrames(renderNotes([[2000], [150, 660, 880], [850]], 2048));
@@ -92,7 +85,7 @@ export const createAir = ({ now, events, options, schedule, listeners }) => {
     tick() {
       const isQuiet = !programme.isPlaying() && !recordings.size;
       if (isQuiet && !filler.isPlaying() && listeners().some(wantsFiller)) {
-        filler.playFrames(SILENCE);
+        filler.playFrames([SILENCE]);
       }
       programme.tick();
       filler.tick();

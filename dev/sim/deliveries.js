@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 
 import { ACCOUNTS } from './farEnds.js';
 
-export const FRAMES_OF_DIGIT = { tone: 5, rest: 5, tail: 30 };
+const FRAMES_OF_DIGIT = { tone: 5, rest: 5, tail: 30 };
 
 const anyStartOf = digits =>
   [...digits].reduceRight((rest, digit) => `(${digit}${rest})?`, '');

@@ -1,14 +1,9 @@
-import { BRIDGE_MODES } from '@fullquiet/engine';
-
 import { NOT_CONNECTED, NOT_WHILE_KEYED } from './alerts.js';
 import { createBatch } from './batch.js';
 
 const CONFIRM_LIMIT_MS = 10000;
 
 export const isPrivateCall = dialString => dialString?.endsWith('#');
-
-export const unlinkString = mode =>
-  BRIDGE_MODES.find(known => known.mode === mode)?.unlink;
 
 /** A digital bridge's mode and talkgroup. What the bridge says is the truth. */
 export const createBridge = parts => {

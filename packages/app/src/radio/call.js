@@ -50,6 +50,7 @@ export const createCall = parts => {
       ...stores.call.getInitialState(),
       outcomes,
       accountId,
+      account,
       callState: 'connecting'
     }));
 

@@ -17,7 +17,7 @@ const clash = (one, other) =>
 
 /** "Test connection". It needs the tick, and so the audio, but makes no sound. */
 export const createConnectionCheck = parts => {
-  const { device, platform, stores, accounts, power } = parts;
+  const { device, platform, stores, power } = parts;
   let test = null;
   let wanted = null;
 
@@ -30,8 +30,8 @@ export const createConnectionCheck = parts => {
   };
 
   const prepare = async account => {
-    const { accountId, callState } = stores.call.getState();
-    if (isLive(callState) && clash(account, accounts.find(accountId))) {
+    const call = stores.call.getState();
+    if (isLive(call.callState) && clash(account, call.account)) {
       return { fault: IN_USE };
     }
     const { password, fault } = await findPassword(device.secrets, account);

@@ -1,8 +1,12 @@
-import { MAX_LIST_BYTES, importList, openList } from '@fullquiet/engine';
+import {
+  LIST_TOO_LARGE,
+  MAX_LIST_BYTES,
+  importList,
+  openList
+} from '@fullquiet/engine';
 
 const WORK_MS = 8;
 
-const TOO_LARGE = 'That file is over 20 MB, which is too large for a list.';
 const NOT_READ =
   'The file could not be read or stored. Check the phone’s free space and try again.';
 
@@ -56,7 +60,7 @@ export const createLists = ({ device, stores, favourites, macros }) => {
   const pickAndImport = async (kind, mode) => {
     const file = await device.files.pick();
     if (!file) return null;
-    if (file.size > MAX_LIST_BYTES) return { error: TOO_LARGE };
+    if (file.size > MAX_LIST_BYTES) return { error: LIST_TOO_LARGE };
 
     store.setState({ progress: 0 });
     const found = await runInSlices(

@@ -13,7 +13,7 @@ export const showOnLockScreen = ({ device, stores, accounts, call, ptt }) => {
     const keyed = state.tx || state.sendingTones;
     const activity = keyed ? 'Transmitting' : callLabel(state);
     const text =
-      account.protocol === 'usrp'
+      state.account.protocol === 'usrp'
         ? activity
         : `${registrationLabel(state)} · ${activity}`;
     return { title: account.name, text, keyed };

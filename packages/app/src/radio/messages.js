@@ -1,13 +1,13 @@
-import { checkField } from '@fullquiet/engine';
+import { MESSAGE_LIMIT, checkField } from '@fullquiet/engine';
 import truncate from 'lodash/truncate.js';
 import { nanoid } from 'nanoid/non-secure';
 
+import { NOT_CONNECTED } from './alerts.js';
 import { createBatch } from './batch.js';
 import { countOf } from './wording.js';
 
 /** Over all accounts: Android reads at most about 2 MB under one key. */
 export const MESSAGES_KEPT = 1000;
-const LONGEST_BODY = 255;
 const LONGEST_SENDER = 20;
 
 const cut = (text, length) => truncate(text, { length, omission: '…' });
@@ -43,7 +43,7 @@ export const createMessages = parts => {
       stamp({
         direction: 'in',
         from: cut(from, LONGEST_SENDER) || undefined,
-        body: cut(body, LONGEST_BODY),
+        body: cut(body, MESSAGE_LIMIT),
         unread: true
       })
     )
@@ -69,7 +69,7 @@ export const createMessages = parts => {
       const { value: body, error } = checkField('body', text);
       if (error) return { error };
       if (stores.call.getState().callState !== 'connected') {
-        return { error: 'Not connected' };
+        return { error: NOT_CONNECTED.title };
       }
       // Stored as unsent until the node has it, so a kill cannot make it look sent.
       const message = stamp({ direction: 'out', body, unsent: true });

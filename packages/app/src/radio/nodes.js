@@ -1,12 +1,11 @@
+import { isNodeNumber } from '@fullquiet/engine';
+
 import { NOT_CONNECTED } from './alerts.js';
 import { createBatch } from './batch.js';
 import { countOf } from './wording.js';
 
 // A node lists its links every 30 s, and a departure shows no sooner.
 const CONFIRM_LIMIT_MS = 40000;
-
-/** Other entries in a node's list are people, connected as we are. */
-export const isNodeNumber = text => /^\d+$/.test(text);
 
 const numbersUp = nodes =>
   new Set(nodes.filter(n => n.mode !== 'connecting').map(n => n.nodeNumber));
@@ -19,7 +18,7 @@ const describe = (names, verb) => {
 
 /** The list of connected nodes, and linking and unlinking them. */
 export const createNodes = parts => {
-  const { device, session, stores, accounts, power, alerts, digits } = parts;
+  const { device, session, stores, power, alerts, digits } = parts;
   const store = stores.nodes;
   const ourLinks = new Set();
   let latest = null;
@@ -120,7 +119,7 @@ export const createNodes = parts => {
 
   const command = async (prefix, nodeNumber, linking) => {
     // Over USRP no list comes back, so there is nothing to wait for.
-    const { protocol } = accounts.find(stores.call.getState().accountId) ?? {};
+    const { protocol } = stores.call.getState().account ?? {};
     if (protocol !== 'iax2') return digits.send(prefix + nodeNumber);
 
     const until = device.now() + CONFIRM_LIMIT_MS;

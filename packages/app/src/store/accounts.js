@@ -1,12 +1,17 @@
+import { LONGEST_ACCOUNT_NAME } from '@fullquiet/engine';
+import noop from 'lodash/noop.js';
 import { nanoid } from 'nanoid/non-secure';
 
 import { createListEditor, withRow } from './editList.js';
 
-const LONGEST_NAME = 32;
 const COPY = ' copy';
 
 export const SECRETS_LOCKED =
   'The phone’s secure store could not be opened. Unlock the phone and try again.';
+
+// By characters, as the field's rule counts, so that no emoji is cut in half.
+const nameOfCopy = name =>
+  [...name].slice(0, LONGEST_ACCOUNT_NAME - COPY.length).join('') + COPY;
 
 const locked = () => ({ error: SECRETS_LOCKED });
 
@@ -44,12 +49,15 @@ export const createAccountActions = (data, secrets) => {
 
       const { error } = await saveList(withRow(items, account));
       if (error && password) await putPassword(id, oldPassword);
-      return error ? { error } : { id };
+      if (error) return { error };
+      // It may have been IAX2. A locked store must not fail a save that is done.
+      if (account.protocol === 'usrp') await secrets.remove(id).catch(noop);
+      return { id };
     }).catch(locked);
 
   const duplicate = async id => {
     const { createdAt, sortOrder, ...account } = find(id);
-    const name = account.name.slice(0, LONGEST_NAME - COPY.length) + COPY;
+    const name = nameOfCopy(account.name);
     return secrets
       .get(id)
       .then(password => save({ ...account, id: null, name, password }), locked);

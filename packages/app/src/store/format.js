@@ -1,5 +1,6 @@
 // What is stored, and how to tell a sound value from a damaged one. Shapes only:
 // a field rule that grows stricter must never lock anyone out of an account.
+import { STOCK_TIMEOUT_SEC } from '@fullquiet/engine';
 import * as v from 'valibot';
 
 export const FORMAT_VERSION = 1;
@@ -51,7 +52,10 @@ export const ROWS = {
 
 /** Each setting's shape and default. */
 export const SETTINGS = {
-  pttTimeoutSec: [v.pipe(number, v.minValue(0), v.maxValue(600)), 180],
+  pttTimeoutSec: [
+    v.pipe(number, v.minValue(0), v.maxValue(600)),
+    STOCK_TIMEOUT_SEC
+  ],
   pttMode: [v.picklist(['hold', 'toggle']), 'hold'],
   keyFeedback: [v.picklist(['haptic', 'pip', 'off']), 'haptic'],
   idReminder: [flag, false],

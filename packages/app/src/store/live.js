@@ -7,6 +7,8 @@ const create = state => createStore(subscribeWithSelector(() => state));
 export const createLiveStores = () => ({
   call: create({
     accountId: null,
+    // As it was at Connect: most edits wait for the next call.
+    account: null,
     regState: 'unregistered',
     regFault: null,
     callState: 'idle',

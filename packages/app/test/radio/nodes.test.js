@@ -75,3 +75,13 @@ test('hanging up names the links that we made and left', async () => {
   assert.equal(node.report().digits, '*21998');
   assert.equal(takeNotices().at(-1), 'You left 1998 linked');
 });
+
+test('a call stays IAX2 when its account is changed to USRP', async () => {
+  const { radio, state, phone, wait } = await connectRig();
+  const { text } = phone.state().status;
+  await radio.accounts.save({ ...state('call').account, protocol: 'usrp' });
+  radio.nodes.link('2345');
+  await wait(100);
+  assert.ok(state('nodes').pending['2345']);
+  assert.equal(phone.state().status.text, text);
+});

@@ -30,6 +30,20 @@ test('an edited account keeps its age and its place', async () => {
   assert.deepEqual(accounts.find(HOME.id), HOME);
 });
 
+test('an account changed to USRP leaves no password behind', async () => {
+  const { radio, device } = await createDisk().startApp();
+  await radio.accounts.save({ ...HOME, password: 'Ex4mple' });
+  await radio.accounts.save({ ...HOME, protocol: 'usrp' });
+  assert.equal(await device.secrets.get(HOME.id), null);
+});
+
+test('the name of a copy is cut between characters', async () => {
+  const { accounts } = (await createDisk().startApp()).radio;
+  await accounts.save({ ...HOME, name: '📻'.repeat(32) });
+  const { id } = await accounts.duplicate(HOME.id);
+  assert.equal(accounts.find(id).name, `${'📻'.repeat(27)} copy`);
+});
+
 test('what would not fit, or not open again, is refused', async () => {
   const disk = createDisk();
   const { accounts, favourites } = (await disk.startApp()).radio;

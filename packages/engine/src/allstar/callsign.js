@@ -1,3 +1,5 @@
+import { isNodeNumber } from './texts.js';
+
 // With a longer name, a radio-mode caller is unlisted and gets no node lists.
 const NAME_LIMIT = 8;
 
@@ -16,7 +18,7 @@ const callsignIn = word =>
 const plain = text => text.replace(/[^\w./-]/g, '').slice(0, NAME_LIMIT);
 
 // A name of digits alone would make us pose as the node of that number.
-const standIn = name => (/^\d+$/.test(name) ? plain(`U${name}`) : name);
+const standIn = name => (isNodeNumber(name) ? plain(`U${name}`) : name);
 
 /** The name that other stations see: from the caller ID, else the username. */
 export const wireCallsign = ({ callerId, username }) => {

@@ -1,7 +1,7 @@
 import { wireCallsign } from './callsign.js';
 import { encodeText } from './utf8.js';
 
-const MESSAGE_LIMIT = 255;
+export const MESSAGE_LIMIT = 255;
 const EVERYONE = '0';
 
 // Line breaks, tabs and the like. A NUL would cut the message short.

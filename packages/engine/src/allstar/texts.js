@@ -60,6 +60,7 @@ const READERS = [
 const textOf = (bytes, limit) =>
   decodeText(bytes.subarray(0, limit)).split('\0', 1)[0].trim();
 
+/** Other entries in a node's list are people, connected as we are. */
 export const isNodeNumber = name => /^\d+$/.test(name);
 
 export const keyQuery = callsign => `K? * ${callsign} 0 0`;

@@ -3,6 +3,9 @@ export const SAMPLE_RATE = 8000;
 export const FRAME_MS = 20;
 export const FRAME_SAMPLES = 160;
 
+/** One frame of it, shared: never write to it. */
+export const SILENCE = new Int16Array(FRAME_SAMPLES);
+
 /** Cuts chunks of any length into whole frames, each a new array. */
 export const createFramer = onFrame => {
   let frame = new Int16Array(FRAME_SAMPLES);

@@ -3,10 +3,11 @@ export {
   FRAME_MS,
   FRAME_SAMPLES,
   SAMPLE_RATE,
+  SILENCE,
   createFramer,
   toFrames
 } from './frames.js';
-export { applyGain, mixInto, peakOf } from './gain.js';
+export { applyGain, peakOf } from './gain.js';
 export { createPacer } from './pacer.js';
 export { createPlayout } from './playout/playout.js';
 export { ALERT_TONES, renderNotes } from './tones.js';

@@ -6,9 +6,3 @@ export {
 } from './frames.js';
 export { MD5_METHOD, loginDigest } from './login.js';
 export { createIax2Transport } from './transport.js';
-export {
-  checkMessage,
-  decodeText,
-  encodeText,
-  wireCallsign
-} from '../allstar/index.js';

@@ -10,8 +10,7 @@ import {
 import { createRegistration } from './registration.js';
 import { STATUS_DIGITS, wrapMessage } from '../allstar/index.js';
 import { openEndpoint } from '../session/endpoint.js';
-
-const DIGITS = /^[0-9*#A-D]+$/;
+import { areDigits } from '../session/linkTransport.js';
 
 // How long a hang-up and the release of a registration may take.
 const LEAVE_LIMIT_MS = 500;
@@ -89,7 +88,7 @@ export const createIax2Transport = ({ net, now, random = Math.random }) => {
   };
 
   const sendDtmf = async digits =>
-    isConnected() && DIGITS.test(digits) && call.sendDigits(digits);
+    isConnected() && areDigits(digits) && call.sendDigits(digits);
 
   return {
     on: (event, listener) => events.on(event, listener),

@@ -1,8 +1,6 @@
 import { IAX_FORMATS } from './frames.js';
 import { CODECS } from '../audio/codecs.js';
-import { FRAME_MS, FRAME_SAMPLES } from '../audio/frames.js';
-
-const SILENCE = new Int16Array(FRAME_SAMPLES);
+import { FRAME_MS, SILENCE } from '../audio/frames.js';
 
 // A node conceals a gap for this long. After that it has unkeyed.
 const CONCEALED_MS = 200;

@@ -1,4 +1,4 @@
-import { checkField } from './checkField.js';
+import { LONGEST_ACCOUNT_NAME, checkField } from './checkField.js';
 
 const COMMON_FIELDS = ['txGain', 'rxGain', 'autoReconnect', 'name'];
 
@@ -33,7 +33,7 @@ const isBlank = value => String(value ?? '').trim() === '';
 export const defaultName = ({ protocol, nodeNumber, host }) =>
   nodeNumber && protocol !== 'usrp'
     ? `Node ${nodeNumber}`
-    : (host ?? '').slice(0, 32);
+    : (host ?? '').slice(0, LONGEST_ACCOUNT_NAME);
 
 /**
  * Checks a whole account, password included. Gives `{ account }`, tidied and

@@ -7,6 +7,7 @@ import { checkPort, checkRxPort } from './fields/port.js';
 import { lengthOf, singleSpaced, tidy } from './text.js';
 import { checkMessage } from '../allstar/index.js';
 
+export const LONGEST_ACCOUNT_NAME = 32;
 export const LONGEST_LABEL = 20;
 
 // Far more than any field holds, so that no rule need fear a huge paste.
@@ -38,7 +39,7 @@ const checkIntentAction = value =>
     : { error: 'An action has no spaces or accents: com.example.PTT, say.' };
 
 const RULES = {
-  name: upTo(32, 'name'),
+  name: upTo(LONGEST_ACCOUNT_NAME, 'name'),
   protocol: oneOf(
     [
       ['iax2', /^iax ?2?$/i],

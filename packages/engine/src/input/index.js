@@ -1,9 +1,11 @@
 export { checkAccount, defaultName } from './account.js';
-export { checkDigits, checkField } from './checkField.js';
+export { LONGEST_ACCOUNT_NAME, checkDigits, checkField } from './checkField.js';
+export { LONGEST_TIMEOUT_SEC, STOCK_TIMEOUT_SEC } from './fields/amounts.js';
+export { MOST_DIGITS } from './fields/digits.js';
 export { DEFAULT_PORTS, suggestedRxPort } from './fields/port.js';
 export { parseDirectory } from './lists/directory.js';
 export { parseFavourites } from './lists/favourites.js';
 export { importList } from './lists/importList.js';
 export { openList } from './lists/openList.js';
-export { MAX_LIST_BYTES } from './lists/readLines.js';
+export { LIST_TOO_LARGE, MAX_LIST_BYTES } from './lists/readLines.js';
 export { parseSetup, readSetup } from './setup/readSetup.js';

@@ -20,3 +20,12 @@ export const lengthOf = text => Array.from(text).length;
 /** Splits at any system's line ends. On Hermes a pattern is six times slower. */
 export const linesOf = text =>
   text.split('\r\n').join('\n').split('\r').join('\n').split('\n');
+
+/** The value that a text holds, or null if it is not JSON. */
+export const parseJson = text => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+};

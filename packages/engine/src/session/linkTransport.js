@@ -75,6 +75,9 @@ export const REPLY_LIMIT_MS = 10000;
 /** So many unanswered keep-alives in a row mean that the link is lost. */
 export const MISSED_KEEP_ALIVE_LIMIT = 3;
 
+/** What `sendDtmf` takes. */
+export const areDigits = text => /^[0-9*#A-D]+$/.test(text);
+
 export const LINK_LOST = {
   code: 'lost',
   title: 'Link lost',

@@ -1,18 +1,11 @@
 import { readUsrpCaller } from './callerRecord.js';
 import { DIAL_LIMIT, hasTalkgroups, isDialString } from './dialStrings.js';
 import { readUsrpText } from './packets.js';
+import { parseJson } from '../input/text.js';
 
 // A real status, the longest text, is under a thousand bytes.
 const PAYLOAD_LIMIT = 4096;
 const NOTICE_LIMIT = 255;
-
-const parseJson = text => {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-};
 
 // Values should be strings, but look-alike servers use numbers or omit them.
 const isField = value =>

@@ -1,4 +1,5 @@
 import { LARGEST_ID } from './callerRecord.js';
+import { checkPortNumber } from '../input/fields/port.js';
 import { singleSpaced, tidy } from '../input/text.js';
 
 export const DIAL_LIMIT = 128;
@@ -67,10 +68,8 @@ const checkRoom = text => {
       error: 'Enter the room’s address and port, such as ysf.example.org:42000.'
     };
   }
-  const port = Number(digits);
-  return port >= 1 && port <= 0xffff
-    ? { value: `${host}:${port}` }
-    : { error: 'Port 1–65535' };
+  const port = checkPortNumber(digits.replace(/^0+/, ''));
+  return port.error ? port : { value: `${host}:${port.value}` };
 };
 
 const CHECKS = new Map([

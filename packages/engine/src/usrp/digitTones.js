@@ -11,8 +11,6 @@ const REST_MS = 100;
 // Four of the longest macros, which key the far end for 26 s.
 const WAITING_LIMIT = 128;
 
-export const areDigits = text => /^[0-9*#A-D]+$/.test(text);
-
 const framesOf = memoize(digit => {
   const key = KEYS.indexOf(digit);
   const pair = [ROW_HERTZ[Math.floor(key / 4)], COLUMN_HERTZ[key % 4]];

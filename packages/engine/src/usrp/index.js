@@ -1,5 +1,5 @@
 export { readUsrpCaller, usrpCaller } from './callerRecord.js';
-export { BRIDGE_MODES, checkDialString } from './dialStrings.js';
+export { BRIDGE_MODES, checkDialString, unlinkFor } from './dialStrings.js';
 export {
   USRP_CLOSING,
   USRP_PING,

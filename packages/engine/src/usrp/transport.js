@@ -1,7 +1,6 @@
 import { createNanoEvents } from 'nanoevents';
 
 import { createBridgeDialogue } from './bridgeDialogue.js';
-import { areDigits } from './digitTones.js';
 import {
   decodeUsrpPacket,
   encodeUsrpPacket,
@@ -9,8 +8,9 @@ import {
   readUsrpVoice
 } from './packets.js';
 import { createReceiveClock } from './receiveClock.js';
-import { createVoiceSender } from './voiceSender.js';
+import { createVoiceOut } from './voiceOut.js';
 import { openEndpoint } from '../session/endpoint.js';
+import { areDigits } from '../session/linkTransport.js';
 
 /**
  * The LinkTransport for USRP. Only an account whose `usrpPeer` is 'bridge' gets
@@ -34,7 +34,7 @@ export const createUsrpTransport = ({ net, now }) => {
 
   const send = packet => endpoint.send(encodeUsrpPacket(packet, sequence++));
 
-  const voice = createVoiceSender({
+  const voice = createVoiceOut({
     now,
     send,
     onSendingTones: isSending => events.emit('sendingTones', isSending)
@@ -126,7 +126,7 @@ export const createUsrpTransport = ({ net, now }) => {
     key: () => voice.setKeyed(isConnected()),
     unkey: () => voice.setKeyed(false),
     sendAudio: voice.sendSpeech,
-    // A node mutes the last 40 ms before the closing packet.
+    // A node holds two frames back, and they are lost when it unkeys.
     trailingFrames: 3,
 
     async sendDtmf(digits) {

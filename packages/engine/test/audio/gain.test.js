@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { applyGain, mixInto, peakOf } from '../../src/audio/index.js';
+import { applyGain, mixInto, peakOf } from '../../src/audio/gain.js';
 
 const loud = () => Int16Array.of(100, 20000, -20000);
 

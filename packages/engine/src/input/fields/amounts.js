@@ -1,6 +1,6 @@
 const LARGEST_GAIN_DB = 20;
-const LONGEST_TIMEOUT_SEC = 600;
-const STOCK_TIMEOUT_SEC = 180;
+export const LONGEST_TIMEOUT_SEC = 600;
+export const STOCK_TIMEOUT_SEC = 180;
 
 const GAIN = /^([+-]?) ?(\d+(?:[.,]\d+)?|[.,]\d+) ?(?:db)?$/i;
 

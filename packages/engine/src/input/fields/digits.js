@@ -1,4 +1,4 @@
-const MOST_DIGITS = 32;
+export const MOST_DIGITS = 32;
 
 export const withoutSpaces = digits => digits.replace(/ /g, '');
 

@@ -9,6 +9,8 @@
  * Rows and keys are both `length` long, so an offset means the same in each. A
  * page is `{ start, end, lowest, highest }`: some rows, and their range of targets.
  */
+import { parseJson } from '../text.js';
+
 const VERSION = 1;
 const PAGE_ROWS = 256;
 
@@ -74,19 +76,11 @@ export function* writeListFile(rows, toEntry) {
   return [JSON.stringify(header)].concat(texts, keys, '\n').join('');
 }
 
-const parseHeader = line => {
-  try {
-    return JSON.parse(line);
-  } catch {
-    return null;
-  }
-};
-
 /** The header, with where the rows and keys start; null if it cannot be used. */
 export const readHeader = text => {
   const rowsAt = text.indexOf('\n');
   const { version, count, length, pages } =
-    parseHeader(text.slice(0, rowsAt)) ?? {};
+    parseJson(text.slice(0, rowsAt)) ?? {};
   const isWhole =
     version === VERSION &&
     text.length === rowsAt + 2 * length + 1 &&

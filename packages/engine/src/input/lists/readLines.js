@@ -5,6 +5,7 @@ import { linesOf } from '../text.js';
 
 const MAX_LIST_MB = 20;
 export const MAX_LIST_BYTES = MAX_LIST_MB * 1024 * 1024;
+export const LIST_TOO_LARGE = `That file is over ${MAX_LIST_MB} MB, far more than any list. Check that it is the right one.`;
 
 // About 2 ms of work on Hermes. A line that does not fit in a slice is no row.
 const SLICE_BYTES = 4096;
@@ -58,10 +59,7 @@ const createTally = () => {
  */
 export function* readLines(bytes, reader) {
   if (bytes.length > MAX_LIST_BYTES) {
-    return {
-      skipped: 0,
-      error: `That file is over ${MAX_LIST_MB} MB, far more than any list. Check that it is the right one.`
-    };
+    return { skipped: 0, error: LIST_TOO_LARGE };
   }
   const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
   const { tally, count } = createTally();

@@ -1,6 +1,6 @@
 import { createDigitTones } from './digitTones.js';
 import { USRP_CLOSING, usrpVoice } from './packets.js';
-import { FRAME_MS, FRAME_SAMPLES, createPacer } from '../audio/index.js';
+import { FRAME_MS, SILENCE, createPacer } from '../audio/index.js';
 
 // A node that gets under half a second of audio after a digit can freeze keyed.
 const TAIL_FRAMES = 600 / FRAME_MS;
@@ -11,14 +11,12 @@ const THAW_PACKETS = 1000 / FRAME_MS;
 // A node unkeys after 60 ms without audio, so silence steps in before that.
 const SPEECH_OVERDUE_MS = 1.5 * FRAME_MS;
 
-const SILENCE = new Int16Array(FRAME_SAMPLES);
-
 /**
  * The one source of voice packets. Speech, which its caller paces, and digit
  * tones, which are paced here, share one slot per 20 ms: tones replace speech,
  * and the tail that follows them is speech if there is any, or else silence.
  */
-export const createVoiceSender = ({ now, send, onSendingTones }) => {
+export const createVoiceOut = ({ now, send, onSendingTones }) => {
   const tones = createDigitTones();
   const pacer = createPacer();
   let keyed = false;
