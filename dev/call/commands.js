@@ -22,17 +22,14 @@ export const createCommands = ({ session, account, now }) => {
   let connected = false;
   let transmitting = false;
 
-  const release = () => {
-    microphone.stop();
-    session.release(SOURCE);
-  };
-
   session.on('callState', ({ state }) => {
     connected = state === 'connected';
   });
   session.on('tx', ({ on }) => {
     transmitting = on;
-    if (!on) release();
+    if (on) return;
+    microphone.stop();
+    session.release(SOURCE);
   });
 
   const demandNode = name =>
@@ -44,7 +41,7 @@ export const createCommands = ({ session, account, now }) => {
       demand(path, HELP);
       demand(!transmitting, 'Already transmitting. Wait until tx is off.');
       const samples = readWav(typedPath(path));
-      const isPlaying = microphone.play(samples, { onEnd: release });
+      const isPlaying = microphone.play(samples, { onEnd: session.endOfSound });
       demand(isPlaying, `${path} is empty or longer than ten minutes.`);
       session.press(SOURCE);
       return true;

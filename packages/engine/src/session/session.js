@@ -4,6 +4,7 @@ import { createLink, isLive } from './link.js';
 import { createReceiver } from './receiver.js';
 import { createSpeaker } from './speaker.js';
 import { createTransmitter } from './transmitter.js';
+import { STOCK_TIMEOUT_SEC } from '../input/fields/amounts.js';
 
 const POOR_LOSS_PCT = 3;
 const POOR_JITTER_MS = 120;
@@ -30,7 +31,7 @@ const freshCounters = () => ({
 export const createSession = ({ net, now, play, transports }) => {
   const events = createNanoEvents();
   const settings = {
-    timeoutSec: 180,
+    timeoutSec: STOCK_TIMEOUT_SEC,
     txGain: 0,
     rxGain: 0,
     muted: false,
@@ -152,6 +153,7 @@ export const createSession = ({ net, now, play, transports }) => {
     },
     forceUnkey: transmitter.forceUnkey,
     microphone: transmitter.microphone,
+    endOfSound: transmitter.endOfSound,
 
     sendDtmf: send('sendDtmf'),
     sendText: send('sendText'),

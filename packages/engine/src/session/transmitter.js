@@ -125,6 +125,12 @@ export const createTransmitter = ({ now, events, settings, getTransport }) => {
       if (over.tailSamples >= CAPTURE_TAIL_SAMPLES) setCapture(false);
     },
 
+    /** The sound has run out, as a file does, so no last words are to come. */
+    endOfSound() {
+      stop();
+      if (over) setCapture(false);
+    },
+
     tick(nowMs) {
       if (!over) return;
       const elapsedMs = nowMs - over.startedAt;

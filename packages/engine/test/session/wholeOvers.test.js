@@ -57,6 +57,18 @@ test('three silent frames follow a USRP over, and none an empty one', async () =
   );
 });
 
+test('they follow the end of a file with no gap in which a node would unkey', async () => {
+  const { session, speak, voice, finish } = await connect();
+  session.press('file');
+  await speak(40, 7);
+  session.endOfSound();
+  await finish();
+  assert.deepEqual(
+    voice().map(({ at }) => at - voice()[0].at),
+    [0, 20, 40, 60, 80]
+  );
+});
+
 test('what a forced unkey drops does not open the next over', async () => {
   const { session, speak, sent, seen } = await connect();
   session.press('screen');
