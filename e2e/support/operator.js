@@ -1,5 +1,8 @@
 import { expect } from '@playwright/test';
 import sortBy from 'lodash/sortBy.js';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { DOUBLE_TAP_MS } from '../../packages/app/src/components/useStrayTap.js';
 
 /** What an operator does at the dev page, in the phone and on the panel. */
 export const operatorAt = page => {
@@ -12,7 +15,13 @@ export const operatorAt = page => {
   const text = words => shown(app.getByText(words, { exact: true }));
   const button = name => shown(app.getByRole('button', { name, exact: true }));
   const see = words => expect(text(words).first()).toBeVisible();
-  const tap = name => button(name).last().click();
+  // Any quicker, and two taps on one spot would be a double tap.
+  let pause;
+  const tap = async name => {
+    await pause;
+    await button(name).last().click();
+    pause = sleep(DOUBLE_TAP_MS);
+  };
   const tab = name => id(`tab-${name}`).click();
   const account = name => id('account').filter({ hasText: name });
 

@@ -27,9 +27,9 @@ export const HoldControl = ({
   // Android gives later fingers to the first one's target, so waiting for the
   // responder's release would let a resting palm hold the control down.
   const finger = useRef(null);
-  const onGrant = ({ nativeEvent }) => {
-    finger.current = nativeEvent.identifier;
-    onDown();
+  const onGrant = event => {
+    finger.current = event.nativeEvent.identifier;
+    onDown(event);
   };
   const onFingerUp = ({ nativeEvent: { touches } }) => {
     if (!touches.some(touch => touch.identifier === finger.current)) onUp();

@@ -7,6 +7,7 @@ import { HoldControl } from '../../components/HoldControl.jsx';
 import { Label } from '../../components/Label.jsx';
 import { ProgressRing } from '../../components/ProgressRing.jsx';
 import { themed, useTheme } from '../../components/theme.js';
+import { useStrayTap } from '../../components/useStrayTap.js';
 import { clock } from '../format.js';
 import { useCall, useMeter, useRadio, useSetting } from '../useRadio.js';
 
@@ -71,6 +72,7 @@ export const PttButton = () => {
     ...faceOf(call, mode)
   }));
   const [size, setSize] = useState(LARGEST);
+  const isStray = useStrayTap();
 
   // A second finger can open another screen over a held button.
   const inFront = useIsFocused();
@@ -94,7 +96,7 @@ export const PttButton = () => {
       label="Push to talk"
       aria-checked={onAir}
       testID="ptt"
-      onDown={() => ptt.down('screen')}
+      onDown={event => (onAir || !isStray(event)) && ptt.down('screen')}
       onUp={() => ptt.up('screen')}
       onActivate={() => (onAir ? ptt.stop() : ptt.latch('screen'))}
       style={[shape, { backgroundColor: colours[fill] }]}
