@@ -58,4 +58,5 @@ test('npm run dev serves a working radio to its own page only, and stops', async
   }
   const [exitCode] = await once(dev, 'exit');
   expect(exitCode).toBeFalsy();
+  await expect(page.getByText('has stopped')).toBeVisible();
 });

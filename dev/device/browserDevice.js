@@ -37,6 +37,7 @@ export const createBrowserDevice = server => {
     files: fileShelf
   });
   attachBrowserAudio({ device, phone });
+  server.on('stopped', () => phone.setNetwork({ online: false, type: 'none' }));
   device.files.pick = pickFile;
   device.clipboard = {
     read: () => navigator.clipboard.readText(),

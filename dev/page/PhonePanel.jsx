@@ -95,7 +95,10 @@ export const PhonePanel = ({
           ['Add the ready-made accounts', readyMade.install]
         ]}
       />
-      <p>The space bar is PTT. Both stand-ins play your over back.</p>
+      <p>
+        The space bar is PTT. Both stand-ins play your over back. The side key
+        and the broadcasts work once set in Settings → Hardware PTT.
+      </p>
     </section>
   );
 };

@@ -1,6 +1,6 @@
 import { createNanoEvents } from 'nanoevents';
 
-/** The page's end of `server/pageSocket.js`. */
+/** The page's end of `server/pageSocket.js`. Once `stopped`, calls go unanswered. */
 export const connectToServer = async () => {
   const socket = new WebSocket(`ws://${location.host}/bench`);
   const events = createNanoEvents();
@@ -15,12 +15,14 @@ export const connectToServer = async () => {
     if (error) reject(new Error(error));
     else resolve(result);
   };
+  socket.onclose = () => events.emit('stopped');
   await new Promise(resolve => socket.addEventListener('open', resolve));
 
   return {
     on: (event, listener) => events.on(event, listener),
     call: (method, ...values) =>
       new Promise((resolve, reject) => {
+        if (socket.readyState !== socket.OPEN) return;
         waiting.set(++count, { resolve, reject });
         socket.send(JSON.stringify({ id: count, method, values }));
       })
