@@ -1,11 +1,10 @@
+import { MOST_DIGITS } from '@fullquiet/engine';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { useTheme } from '../../components/theme.js';
 import { isBridge } from '../accountLook.js';
 import { useRadio, useSetting } from '../useRadio.js';
-
-const LONGEST = 32;
 
 /** Digits either leave as they are pressed, or are gathered and sent whole. */
 export const useKeypad = account => {
@@ -19,8 +18,8 @@ export const useKeypad = account => {
     key => {
       setDigits(shown =>
         composing
-          ? (shown + key).slice(0, LONGEST)
-          : (shown + key).slice(-LONGEST)
+          ? (shown + key).slice(0, MOST_DIGITS)
+          : (shown + key).slice(-MOST_DIGITS)
       );
       if (!composing) sendDigits(key);
     },

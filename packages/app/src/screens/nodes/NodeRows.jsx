@@ -1,9 +1,10 @@
+import { isNodeNumber } from '@fullquiet/engine';
+
 import { RowState, TargetRow } from './TargetRow.jsx';
 import { useLinking } from './useLinking.js';
 import { ActionButton } from '../../components/ActionButton.jsx';
 import { RoundButton } from '../../components/RoundButton.jsx';
 import { Row } from '../../components/Row.jsx';
-import { isNodeNumber } from '../../radio/nodes.js';
 import { age, joined } from '../format.js';
 import { useWatch } from '../useRadio.js';
 

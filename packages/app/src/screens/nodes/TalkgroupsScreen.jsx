@@ -1,4 +1,4 @@
-import { BRIDGE_MODES, checkDialString } from '@fullquiet/engine';
+import { BRIDGE_MODES, checkDialString, unlinkFor } from '@fullquiet/engine';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { Heading } from '../../components/Heading.jsx';
 import { RoundButton } from '../../components/RoundButton.jsx';
 import { Row } from '../../components/Row.jsx';
 import { Segments } from '../../components/Segments.jsx';
-import { isPrivateCall, unlinkString } from '../../radio/bridge.js';
+import { isPrivateCall } from '../../radio/bridge.js';
 import { modeLabel } from '../../radio/wording.js';
 import { joined } from '../format.js';
 import { useCall, useItems, useList, useRadio, useWatch } from '../useRadio.js';
@@ -23,7 +23,7 @@ const Tuned = ({ entries }) => {
   const { tune, showMenu } = useRadio().bridge;
   const connected = useCall(call => call.callState === 'connected');
   const { mode, talkgroup, wanted, wayBack, menu } = useWatch('bridge');
-  const unlink = unlinkString(mode);
+  const unlink = unlinkFor(mode);
   const isLinked =
     Boolean(talkgroup?.trim()) && talkgroup.trim() !== unlink?.trim();
 

@@ -1,5 +1,6 @@
+import { isNodeNumber } from '@fullquiet/engine';
+
 import { useOverlays } from '../../components/Overlays.jsx';
-import { isNodeNumber } from '../../radio/nodes.js';
 import { useRadio } from '../useRadio.js';
 
 const SPOKEN =

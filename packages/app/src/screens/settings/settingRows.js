@@ -1,3 +1,5 @@
+import { LONGEST_TIMEOUT_SEC } from '@fullquiet/engine';
+
 import { SettingRow } from './SettingRow.jsx';
 import { Banner } from '../../components/Banner.jsx';
 import { ChoiceRow } from '../../components/ChoiceRow.jsx';
@@ -37,7 +39,7 @@ export const settingRows = ({ radio, account, isStatusHidden, go, report }) =>
       'Warns 10 s before. 0 turns it off.',
       {
         min: 0,
-        max: 600,
+        max: LONGEST_TIMEOUT_SEC,
         step: 5,
         format: seconds => (seconds ? `${seconds} s` : 'Off')
       }
