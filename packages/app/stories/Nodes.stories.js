@@ -38,6 +38,10 @@ export default {
 };
 
 export const Empty = {};
+export const PlainUsrp = { args: { accounts: ['plain'] } };
+export const Reconnecting = {
+  args: { prepare: ({ phone }) => phone.setNetwork({ online: false }) }
+};
 export const Linked = acting();
 export const PopUp = {
   args: { prepare, arrive: listing([...LINKED, '2346']) }

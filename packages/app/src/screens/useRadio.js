@@ -1,4 +1,5 @@
-import { createContext, useContext, useEffect } from 'react';
+import { isLive } from '@fullquiet/engine';
+import { createContext, useContext, useEffect, useMemo } from 'react';
 import { useStore as useZustand } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -36,6 +37,16 @@ const useOwn = (name, select) => {
 /** The selected account's call, and its meters. */
 export const useCall = (select = whole) => useOwn('call', select);
 export const useMeter = name => useOwn('meters', meters => meters[name]);
+
+/** The selected account as it was called: edits wait for the next Connect. */
+export const useStationAccount = () => {
+  const saved = useSelectedAccount();
+  const called = useCall(call => isLive(call.callState) && call.account);
+  return useMemo(
+    () => (called ? { ...called, name: saved.name } : saved),
+    [called, saved]
+  );
+};
 
 /** An imported list (`nodes`, or a mode), if there is one, once it is read. */
 export const useList = name => {

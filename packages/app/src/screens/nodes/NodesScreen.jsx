@@ -19,6 +19,14 @@ const NONE = {
   }
 };
 
+const NO_LIST = {
+  ...NONE,
+  props: {
+    title: 'No list over USRP',
+    text: 'Link commands go as tones, but the node cannot say what is linked.'
+  }
+};
+
 const readNumber = query => {
   const { value } = checkField('nodeNumber', query);
   return value ? { value } : { error: 'Try a node number.' };
@@ -50,7 +58,6 @@ export const NodesScreen = ({ account }) => {
       props: { node, now, directory }
     })
   );
-  // USRP carries link commands as tones, but no list comes back.
   const getsList = account.protocol === 'iax2';
 
   return (
@@ -61,7 +68,9 @@ export const NodesScreen = ({ account }) => {
       favourites={favourites}
       readTyped={readNumber}
       Target={NodeTarget}
-      rows={getsList ? [heading, ...(nodes.length ? nodes : [NONE])] : []}
+      rows={
+        getsList ? [heading, ...(nodes.length ? nodes : [NONE])] : [NO_LIST]
+      }
       {...(getsList && { refreshing: false, onRefresh: refresh })}
     />
   );

@@ -1,3 +1,4 @@
+import { isLive } from '@fullquiet/engine';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Dimensions, KeyboardAvoidingView, View } from 'react-native';
@@ -14,7 +15,7 @@ const LEFT_BY_A_KEYBOARD = 0.75;
 
 const SlimPtt = ({ onlyKeyed }) => {
   const wanted = useWatch('call', call =>
-    onlyKeyed ? call.tx : call.callState === 'connected'
+    onlyKeyed ? call.tx : isLive(call.callState)
   );
   const inFront = useIsFocused();
   const styles = useStyles();

@@ -5,27 +5,33 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glyph } from '../../components/Glyph.jsx';
 import { HoldControl } from '../../components/HoldControl.jsx';
 import { Label } from '../../components/Label.jsx';
-import { RADIUS, themed } from '../../components/theme.js';
+import { RADIUS, themed, useTheme } from '../../components/theme.js';
+import { callLabel } from '../../radio/wording.js';
 import { joined } from '../format.js';
 import { useCallAccount, useRadio, useWatch } from '../useRadio.js';
 
 // It sits near other controls, so a brush or a stray tap must not key.
 const HOLD_MS = 150;
 
-const WORDS = {
-  ready: ['Hold', 'Hold to talk'],
-  digits: ['Digits', 'Sending digits'],
-  keyed: ['On air', 'Transmitting']
+// Its fill, and its words in short and in full.
+const faceOf = call => {
+  if (call.tx) return ['danger', 'On air', 'Transmitting'];
+  if (call.sendingTones) return ['danger', 'Digits', 'Sending digits'];
+  if (call.callState !== 'connected') return ['surface', callLabel(call)];
+  return ['primary', 'Hold', 'Hold to talk'];
 };
 
 /** The slim PTT of every screen but Talk. `brief` leaves out the account. */
 export const PttBar = ({ brief, style }) => {
   const { ptt } = useRadio();
   const styles = useStyles();
-  const { tx, sendingTones } = useWatch('call', ({ tx, sendingTones }) => ({
-    tx,
-    sendingTones
-  }));
+  const { colours } = useTheme();
+  const [tx, sendingTones] = useWatch('call', call => [
+    call.tx,
+    call.sendingTones
+  ]);
+  const [fill, short, long = short] = useWatch('call', faceOf);
+  const ink = fill === 'surface' ? 'quiet' : 'onFill';
   const account = useCallAccount();
   const timer = useRef(null);
 
@@ -39,9 +45,6 @@ export const PttBar = ({ brief, style }) => {
     ptt.up('bar');
   };
 
-  const [short, long] =
-    WORDS[(tx && 'keyed') || (sendingTones && 'digits') || 'ready'];
-
   return (
     <HoldControl
       accessibilityHint="A tap stops a transmission"
@@ -53,14 +56,14 @@ export const PttBar = ({ brief, style }) => {
       onDown={onDown}
       onUp={onUp}
       onActivate={ptt.stop}
-      style={[styles.bar, (tx || sendingTones) && styles.keyed, style]}
+      style={[styles.bar, { backgroundColor: colours[fill] }, style]}
       faceStyle={styles.face}
     >
-      <Glyph name="mic" size={17} colour="onFill" />
+      <Glyph name="mic" size={17} colour={ink} />
       <Label
         strong
         size="note"
-        colour="onFill"
+        colour={ink}
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
         style={styles.words}
@@ -85,13 +88,11 @@ export const OnAirBar = () => {
   );
 };
 
-const useStyles = themed(({ colours, target, compact, gutter, gap }) => ({
+const useStyles = themed(({ target, compact, gutter, gap }) => ({
   bar: {
     minHeight: target,
-    borderRadius: compact ? RADIUS : target / 2,
-    backgroundColor: colours.primary
+    borderRadius: compact ? RADIUS : target / 2
   },
-  keyed: { backgroundColor: colours.danger },
   face: { flexDirection: 'row', gap: 8, paddingHorizontal: gutter },
   words: { flexShrink: 1 },
   floating: {

@@ -15,7 +15,7 @@ import { TalkgroupsScreen } from '../nodes/TalkgroupsScreen.jsx';
 import { SettingsList } from '../settings/SettingsList.jsx';
 import { Page } from '../shell/Page.jsx';
 import { TalkScreen } from '../talk/TalkScreen.jsx';
-import { useCall, useSelectedAccount, useWatch } from '../useRadio.js';
+import { useCall, useStationAccount, useWatch } from '../useRadio.js';
 
 const NODES = {
   name: 'nodes',
@@ -46,7 +46,7 @@ const tabsFor = (account, hasUnread) => [
 
 /** The selected account's five tabs, which share one route. */
 export const StationScreen = ({ route }) => {
-  const account = useSelectedAccount();
+  const account = useStationAccount();
   const { layout } = useTheme();
   const hasUnread = useWatch('messages', ({ items }) =>
     items.some(message => message.unread && message.accountId === account.id)

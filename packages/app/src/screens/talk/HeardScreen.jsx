@@ -6,7 +6,7 @@ import { Row } from '../../components/Row.jsx';
 import { Scroller } from '../../components/Scroller.jsx';
 import { clock, joined, when } from '../format.js';
 import { Page } from '../shell/Page.jsx';
-import { useRadio, useSelectedAccount, useWatch } from '../useRadio.js';
+import { useRadio, useStationAccount, useWatch } from '../useRadio.js';
 
 const HeardRow = ({ over, name }) => {
   const { heard } = useRadio();
@@ -35,7 +35,7 @@ const HeardRow = ({ over, name }) => {
 };
 
 export const HeardScreen = () => {
-  const account = useSelectedAccount();
+  const account = useStationAccount();
   const nameOf = useTalkerName(account);
   const overs = useWatch('heard', heard =>
     heard.overs.filter(over => over.accountId === account.id)

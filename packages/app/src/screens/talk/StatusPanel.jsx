@@ -22,9 +22,14 @@ const Figure = props => {
   );
 };
 
-const Registration = () => (
-  <Figure testID="registration">{useCall(registrationLabel)}</Figure>
-);
+const Registration = ({ account }) => {
+  const label = useCall(registrationLabel);
+  return (
+    <Figure testID="registration">
+      {account.protocol === 'usrp' ? 'n/a' : label}
+    </Figure>
+  );
+};
 
 const Connection = () => {
   const { compact } = useTheme();
@@ -89,7 +94,7 @@ export const StatusPanel = ({ account }) => {
               {title}
             </Label>
           )}
-          <Value />
+          <Value account={account} />
         </View>
       ))}
     </Control>
