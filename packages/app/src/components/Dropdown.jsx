@@ -31,6 +31,7 @@ export const Dropdown = ({ label, options, value, onChange, testID }) => {
     <SelectDropdown
       data={options}
       onSelect={option => onChange(option.value)}
+      disableAutoScroll
       statusBarTranslucent
       dropdownStyle={styles.list}
       renderButton={() =>

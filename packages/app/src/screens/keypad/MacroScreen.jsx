@@ -59,6 +59,7 @@ export const MacroScreen = ({ navigation, route }) => {
             value={texts[name]}
             error={attempt && results[name].error}
             onChangeText={text => setTyped({ ...texts, [name]: text })}
+            onSubmitEditing={name === 'digits' ? save : undefined}
           />
         ))}
         <Remark kind="error" text={attempt?.error} />

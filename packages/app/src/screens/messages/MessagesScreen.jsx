@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import findLast from 'lodash/findLast.js';
 import { useEffect } from 'react';
 
 import { Bubble } from './Bubble.jsx';
@@ -42,6 +43,8 @@ export const MessagesScreen = ({ account }) => {
     <>
       {messages.length ? (
         <List
+          // Sending starts the list again at the bottom, wherever it was.
+          key={findLast(messages, { direction: 'out' })?.id}
           data={messages}
           renderItem={({ item, index }) => (
             <Bubble message={item} previous={messages[index - 1]} />

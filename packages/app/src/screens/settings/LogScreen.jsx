@@ -10,6 +10,14 @@ import { when } from '../format.js';
 import { Page } from '../shell/Page.jsx';
 import { useRadio, useWatch } from '../useRadio.js';
 
+const NOT_COPIED = {
+  title: 'Log not copied',
+  text: 'Allow the clipboard, then try again.',
+  mood: 'bad'
+};
+
+const asText = ({ at, text }) => `${new Date(at).toISOString()} ${text}`;
+
 const renderLine = ({ item }) => (
   <Readable style={styles.line}>
     <Label size="caption" colour="quiet">
@@ -23,14 +31,11 @@ export const LogScreen = () => {
   const { clipboard, notify } = useRadio();
   const lines = useWatch('log', log => log.lines);
 
-  const copy = async () => {
-    await clipboard.write(
-      lines
-        .map(({ at, text }) => `${new Date(at).toISOString()} ${text}`)
-        .join('\n')
+  const copy = () =>
+    clipboard.write(lines.map(asText).join('\n')).then(
+      () => notify({ title: 'Log copied', mood: 'good' }),
+      () => notify(NOT_COPIED)
     );
-    notify({ title: 'Log copied', mood: 'good' });
-  };
 
   return (
     <Page

@@ -1,4 +1,5 @@
 import { readSetup } from '@fullquiet/engine';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -10,9 +11,14 @@ import { Remark } from '../../components/Remark.jsx';
 import { Scroller } from '../../components/Scroller.jsx';
 import { joined } from '../format.js';
 import { Page } from '../shell/Page.jsx';
+import { useDiscardGuard } from '../useDiscardGuard.js';
 import { useRadio } from '../useRadio.js';
 
 const NOTHING_READ = { candidates: [], notes: [] };
+const CLIPBOARD_REFUSED = {
+  ...NOTHING_READ,
+  error: 'The clipboard could not be read. Paste into the box instead.'
+};
 
 const describe = ({
   protocol,
@@ -56,14 +62,24 @@ export const PasteScreen = ({ navigation }) => {
     setFound(NOTHING_READ);
   };
 
-  const fromClipboard = async () =>
-    read(await clipboard.read().catch(() => ''));
+  const fromClipboard = () =>
+    clipboard.read().then(read, () => setFound(CLIPBOARD_REFUSED));
+
+  // From the choice of accounts, Back returns to the text. Once the wizard is in
+  // front, it is the one to ask.
+  const inFront = useIsFocused();
+  const isChoosing = candidates.length > 1;
+  useDiscardGuard(inFront && Boolean(text), () => {
+    const isStepBack = inFront && isChoosing;
+    if (isStepBack) setFound(NOTHING_READ);
+    return isStepBack;
+  });
 
   const remarks = notes.map(note => <Remark key={note} text={note} />);
 
-  if (candidates.length > 1) {
+  if (isChoosing) {
     return (
-      <Page title="Paste settings" onBack={() => setFound(NOTHING_READ)}>
+      <Page title="Paste settings">
         <Scroller spaced>
           <Label strong role="heading" size="title">
             Which one is yours?

@@ -63,6 +63,7 @@ export const ReviewStep = ({ wizard, notes = [] }) => {
         ))}
       </View>
       <ConnectionCheck wizard={wizard} />
+      <Remark text="Tap a line to change it." />
     </>
   );
 };
