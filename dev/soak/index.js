@@ -63,8 +63,8 @@ const soak = async jobs => {
   };
 
   await Promise.all(Array.from({ length: availableParallelism() }, takeJobs));
-  console.table([totals]);
-  console.table(fuzzed);
+  if (totals.runs) console.table([totals]);
+  if (fuzzed.length) console.table(fuzzed);
 };
 
 try {

@@ -32,6 +32,8 @@ const viewports = Object.entries(SCREEN_SIZES).map(
 
 export default {
   parameters: {
+    // The panel would squeeze a portrait story into the compact layout.
+    options: { showPanel: false },
     layout: 'fullscreen',
     viewport: { options: Object.fromEntries(viewports) }
   },
