@@ -31,7 +31,6 @@ test('the layout lock and "Connect when the app opens" outlast a restart', async
   await expect(me.text('Coming soon')).toHaveCount(0);
   await me.id('pttTimeoutSec-minus').click();
   await me.flip('Connect when the app opens');
-  await me.id('layoutLock').click();
   await me.id('layoutLock-compact').click();
 
   await page.reload();

@@ -119,18 +119,12 @@ export const settingRows = ({ radio, account, isStatusHidden, go, report }) =>
       ),
 
     heading('App'),
-    choice(
-      'layoutLock',
-      'Layout',
-      'Follow the phone, or lock it',
-      {
-        auto: 'Auto',
-        portrait: 'Portrait',
-        landscape: 'Landscape',
-        compact: 'Compact'
-      },
-      true
-    ),
+    choice('layoutLock', 'Layout', 'Follow the phone, or lock it', {
+      auto: 'Auto',
+      portrait: 'Portrait',
+      landscape: 'Landscape',
+      compact: 'Compact'
+    }),
     link('Import lists', 'Node directory, favourites, talkgroups', () =>
       go('Lists')
     ),
