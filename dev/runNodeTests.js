@@ -1,5 +1,6 @@
 // Node 20's test runner takes no patterns, and Windows' shell expands none.
 import { spawnSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import { globSync } from 'tinyglobby';
 
 const files = globSync(['{packages,dev,bench}/**/*.test.js'], {
@@ -8,6 +9,11 @@ const files = globSync(['{packages,dev,bench}/**/*.test.js'], {
 
 process.exitCode = spawnSync(
   process.execPath,
-  ['--test', '--test-reporter=spec', ...files],
+  [
+    '--test',
+    '--test-reporter=spec',
+    `--test-concurrency=${availableParallelism()}`,
+    ...files
+  ],
   { stdio: 'inherit' }
 ).status;

@@ -24,6 +24,7 @@ const project = platform => {
 };
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60000,
   projects: ['android', 'ios'].map(project)
 };
